@@ -1,0 +1,11 @@
+import { once } from '@oddtrack/shared';
+import { apiFunction } from './triggers/api';
+import type { FunctionSetup } from './triggers/setup';
+
+/** Every Cloud Function of the product. An entry point exports each under its name here. */
+export function createFunctions({ services, secrets }: FunctionSetup) {
+  const setup = { services: once(services), secrets };
+  return {
+    api: apiFunction(setup),
+  };
+}

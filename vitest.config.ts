@@ -1,0 +1,26 @@
+import { defineConfig } from 'vitest/config';
+
+const ROOTS = '{projects/shared,projects/server,dev,scripts}';
+const NEVER = ['**/node_modules/**', '**/dist/**'];
+
+export default defineConfig({
+  test: {
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    env: { METADATA_SERVER_DETECTION: 'none' },
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'unit',
+          include: [`${ROOTS}/**/*.test.ts`],
+          exclude: [...NEVER, '**/*.emulator.test.ts'],
+        },
+      },
+      {
+        extends: true,
+        test: { name: 'emulator', include: [`${ROOTS}/**/*.emulator.test.ts`], exclude: NEVER },
+      },
+    ],
+  },
+});
