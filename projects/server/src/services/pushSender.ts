@@ -1,3 +1,5 @@
+export const MAX_PUSH_BATCH = 500;
+
 export interface PushMessage {
   token: string;
   eventId: string;
@@ -9,6 +11,6 @@ export interface PushMessage {
 export type PushOutcome = 'sent' | 'dead_token' | 'try_later' | 'refused';
 
 export interface PushSender {
-  /** Sends 1 to 500 messages, and answers for each in the same order. */
+  /** Sends 1 to `MAX_PUSH_BATCH` messages, and answers for each in the same order. */
   send(messages: PushMessage[]): Promise<PushOutcome[]>;
 }
