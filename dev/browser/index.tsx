@@ -1,0 +1,13 @@
+import '@expo/metro-runtime';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { startDevApp } from '../device/startDevApp';
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { LeafletMap } from './map/LeafletMap';
+import { shareInBrowser } from './shareInBrowser';
+
+startDevApp(location.origin, {
+  MapView: LeafletMap,
+  DatePicker: BrowserDatePicker,
+  share: shareInBrowser,
+  vault: { get: (key) => AsyncStorage.getItem(key), set: (key, value) => AsyncStorage.setItem(key, value) },
+});

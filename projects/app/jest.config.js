@@ -1,0 +1,14 @@
+const preset = require('jest-expo/jest-preset');
+
+const ES_MODULES =
+  'lucide-react-native|@reduxjs|immer|react-redux|d3-|internmap|kdbush|geokdbush|tinyqueue|@notifee|@gorhom';
+
+module.exports = {
+  preset: 'jest-expo',
+  testTimeout: 60_000,
+  setupFiles: ['react-native-gesture-handler/jestSetup', './jest.setup.js'],
+  transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+  transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${ES_MODULES}|`),
+  ),
+};

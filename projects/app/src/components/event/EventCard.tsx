@@ -1,0 +1,105 @@
+import type { FlightEvent } from '@oddtrack/shared';
+import type { LucideIcon } from 'lucide-react-native';
+import Award from 'lucide-react-native/icons/award';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import PlaneLanding from 'lucide-react-native/icons/plane-landing';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useOpenEvent } from '../../hooks/useOpenEvent';
+import { useWording } from '../../hooks/useWording';
+import { identityLine } from '../../lib/flightNames';
+import type { Tone } from '../../theme/colors';
+import { FONT } from '../../theme/typography';
+import { themedStyles, useColors } from '../../theme/useTheme';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { EventBadges } from './EventBadges';
+import { FamilyIcon } from './FamilyIcon';
+import { TimeAgo } from './TimeAgo';
+
+interface Props {
+  event: FlightEvent;
+  /** The data is saved or delayed, so the card cannot claim that the flight is still in the air. */
+  outdated?: boolean;
+  /** Why the card is among the Highlights. */
+  reason?: string;
+}
+
+export const EventCard = memo(function EventCard({ event, outdated = false, reason }: Props) {
+  const { t } = useTranslation('feed');
+  const styles = useStyles();
+  const wording = useWording();
+  const openEvent = useOpenEvent();
+  const { flight, otherRuleIds } = event;
+  const outcome = flight && wording.outcome(flight, event.eventTime);
+  const others =
+    otherRuleIds.length > 0 && t('card.also', { rules: otherRuleIds.map(wording.ruleName).join(', ') });
+
+  return (
+    <Card
+      testID={event.state === 'confirmed' ? 'event-card' : 'provisional-card'}
+      onPress={() => openEvent(event)}
+      style={styles.card}
+    >
+      <View style={styles.main}>
+        <FamilyIcon family={event.family} />
+        <View style={styles.words}>
+          <View style={styles.topLine}>
+            <EventBadges event={event} live={flight?.status === 'airborne' && !outdated} />
+            <TimeAgo epochS={event.confirmedAt ?? event.eventTime} />
+          </View>
+          <Text variant="headline">{wording.headline(event)}</Text>
+          <Text variant="caption" tone="muted">
+            {wording.contextLine(event)}
+          </Text>
+          <Text variant="caption" style={styles.identity}>
+            {flight ? identityLine(flight) : t('card.airportActivity', { icao: event.airportIcao })}
+          </Text>
+        </View>
+      </View>
+      {(reason || outcome || others) && (
+        <View style={styles.story}>
+          {reason && <StoryLine icon={Award} tone="accent" text={reason} />}
+          {others && <StoryLine icon={ListPlus} text={others} />}
+          {outcome && (
+            <StoryLine icon={flight.status === 'landed' ? PlaneLanding : RadioTower} text={outcome} />
+          )}
+        </View>
+      )}
+    </Card>
+  );
+});
+
+function StoryLine({ icon: Icon, text, tone = 'muted' }: { icon: LucideIcon; text: string; tone?: Tone }) {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <View style={styles.main}>
+      <View style={styles.storyIcon}>
+        <Icon size={15} color={colors[tone]} />
+      </View>
+      <Text variant="caption" tone={tone} style={styles.words}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { padding: 14, gap: 10 },
+  main: { flexDirection: 'row', gap: 12 },
+  words: { flex: 1, gap: 3 },
+  topLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+    marginTop: -2,
+  },
+  identity: { fontFamily: FONT.semiBold, letterSpacing: 0.2 },
+  story: { gap: 5, paddingTop: 10, marginBottom: -2, borderTopWidth: 1, borderTopColor: colors.border },
+  storyIcon: { width: 40, height: 18, alignItems: 'center', justifyContent: 'center' },
+}));

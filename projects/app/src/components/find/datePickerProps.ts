@@ -1,0 +1,8 @@
+/** The picker is open while it is mounted. Dates are local days. */
+export interface DatePickerProps {
+  value: Date;
+  earliest: Date;
+  latest: Date;
+  onPick: (day: Date) => void;
+  onClose: () => void;
+}

@@ -1,0 +1,30 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { RADIUS } from '../../theme/metrics';
+import { themedStyles, useColors } from '../../theme/useTheme';
+import { Tappable, type TappableProps } from './Tappable';
+
+interface Props extends Omit<TappableProps, 'children'> {
+  icon: LucideIcon;
+  label: string;
+}
+
+export function IconButton({ icon: Icon, label, style, ...props }: Props) {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <Tappable aria-label={label} style={[styles.round, style]} {...props}>
+      <Icon size={20} color={colors.text} />
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  round: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));

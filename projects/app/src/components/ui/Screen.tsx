@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { GUTTER } from '../../theme/metrics';
+import { themedStyles } from '../../theme/useTheme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  /** A tab has a large title, a pushed screen a back button, and a sheet brings its own way to close. */
+  kind?: 'tab' | 'pushed' | 'sheet';
+  /** Controls at the end of the header. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({ title, kind = 'tab', actions, children }: Props) {
+  const styles = useStyles();
+  return (
+    <SafeAreaView edges={kind === 'tab' ? ['top', 'left', 'right'] : undefined} style={styles.screen}>
+      <View style={styles.header}>
+        {kind === 'pushed' && <BackButton />}
+        <Text
+          role="heading"
+          variant={kind === 'tab' ? 'title' : 'heading'}
+          numberOfLines={2}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {actions}
+      </View>
+      {children}
+    </SafeAreaView>
+  );
+}
+
+export function BackButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return <IconButton icon={ChevronLeft} label={t('back')} onPress={() => navigation.goBack()} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: 64,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 10,
+  },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,44 @@
+import { StyleSheet, Switch, View } from 'react-native';
+import { BRAND_GRADIENT } from '../../theme/colors';
+import { useColors } from '../../theme/useTheme';
+import { Row, type RowProps } from './Row';
+
+interface Props extends Pick<RowProps, 'title' | 'detail' | 'icon'> {
+  value: boolean;
+  disabled?: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ value, disabled = false, onChange, ...row }: Props) {
+  const colors = useColors();
+  const thumb = { thumbColor: colors.onBrand, activeThumbColor: colors.onBrand };
+  return (
+    <View style={styles.line}>
+      <View style={styles.words}>
+        {/* The words widen the switch's target; a screen reader meets the switch alone. */}
+        <Row
+          {...row}
+          haptic
+          role="none"
+          accessible={false}
+          tabIndex={-1}
+          trailing={false}
+          onPress={disabled ? undefined : () => onChange(!value)}
+        />
+      </View>
+      <Switch
+        aria-label={row.title}
+        value={value}
+        disabled={disabled}
+        onValueChange={onChange}
+        trackColor={{ true: BRAND_GRADIENT[0] }}
+        {...thumb}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  words: { flex: 1 },
+});

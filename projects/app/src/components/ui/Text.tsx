@@ -1,0 +1,24 @@
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import type { Tone } from '../../theme/colors';
+import { TYPE } from '../../theme/typography';
+import { useColors } from '../../theme/useTheme';
+
+interface Props extends TextProps {
+  variant?: keyof typeof TYPE;
+  tone?: Tone;
+  /** For a colour that depends on data, such as a family's. */
+  color?: string;
+}
+
+export function Text({ variant = 'body', tone = 'text', color, style, ...props }: Props) {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={variant === 'title' ? 1.3 : 2}
+      style={[styles[variant], { color: color ?? colors[tone] }, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create(TYPE);

@@ -1,0 +1,9 @@
+import type { Tier } from '@oddtrack/shared';
+import { useStored } from '../store';
+import { tierOf } from '../store/entitlement';
+import { useFromClock } from './useNowS';
+
+export function useTier(): Tier {
+  const cached = useStored((state) => state.entitlement.cached);
+  return useFromClock((nowS) => tierOf(cached, nowS));
+}

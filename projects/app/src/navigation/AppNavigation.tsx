@@ -1,0 +1,56 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ProUpkeep } from '../components/pro/ProUpkeep';
+import { AirportActivityScreen } from '../screens/AirportActivityScreen';
+import { CreditsScreen } from '../screens/CreditsScreen';
+import { EventScreen } from '../screens/EventScreen';
+import { FiltersScreen } from '../screens/FiltersScreen';
+import { FlightScreen } from '../screens/FlightScreen';
+import { ProOfferScreen } from '../screens/ProOfferScreen';
+import { PALETTES, type Palette } from '../theme/colors';
+import { useScheme } from '../theme/useTheme';
+import { LINKING } from './links';
+import { Tabs } from './Tabs';
+import type { StackRoutes } from './types';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+function recolour(base: Theme, { ground, card, border, text, accent }: Palette): Theme {
+  return { ...base, colors: { ...base.colors, background: ground, card, border, text, primary: accent } };
+}
+
+const THEMES = { light: recolour(DefaultTheme, PALETTES.light), dark: recolour(DarkTheme, PALETTES.dark) };
+
+export function AppNavigation({ onReady }: { onReady: () => void }) {
+  const { t } = useTranslation();
+  const [ready, setReady] = useState(false);
+  return (
+    <NavigationContainer
+      theme={THEMES[useScheme()]}
+      linking={LINKING}
+      documentTitle={{ formatter: () => t('appName') }}
+      onReady={() => {
+        setReady(true);
+        onReady();
+      }}
+    >
+      {/* A swipe back from anywhere on the screen would fight the map and the scrubber. */}
+      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Event" component={EventScreen} getId={({ params }) => params.eventId} />
+        <Stack.Screen name="Flight" component={FlightScreen} getId={({ params }) => params.flightId} />
+        <Stack.Screen name="AirportActivity" component={AirportActivityScreen} />
+        <Stack.Screen name="Credits" component={CreditsScreen} />
+        <Stack.Screen name="Filters" component={FiltersScreen} options={{ presentation: 'modal' }} />
+        <Stack.Screen
+          name="Paywall"
+          component={ProOfferScreen}
+          options={{ presentation: 'fullScreenModal' }}
+        />
+      </Stack.Navigator>
+      {ready && <ProUpkeep />}
+    </NavigationContainer>
+  );
+}
