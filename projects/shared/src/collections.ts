@@ -2,9 +2,9 @@
 export const COLLECTIONS = [
   'events',
   'eventDigests',
-  'airportStats',
   'flights',
-  'trackChunks',
+  'trackPages',
+  'journal',
   'tails',
   'sky',
   'checkpoints',

@@ -1,4 +1,4 @@
-import type { Collection } from '@oddtrack/shared';
+import { WINDOW_S, type Collection } from '@oddtrack/shared';
 import type { CollectionReference, DocumentData, Firestore } from 'firebase-admin/firestore';
 
 export type Database = Firestore;
@@ -11,3 +11,8 @@ export function collectionOf(db: Database, name: Collection): CollectionReferenc
 export type PlannedWrite = { collection: Collection; id: string } & (
   { kind: 'set' | 'merge'; data: DocumentData } | { kind: 'delete' }
 );
+
+/** The `purgeAt` of a document whose newest content dates from `epochS`. */
+export function purgeTimeOf(epochS: number): number {
+  return Math.floor(epochS) + WINDOW_S.pro;
+}

@@ -1,0 +1,90 @@
+import { HOUR_S } from '@oddtrack/shared';
+import type { Detector, SavedState } from '../detector/types';
+import type { Database, PlannedWrite } from './database';
+import type { TrackChunk } from './flightWrites';
+import { planOpenChunks } from './livePoints';
+import { editionAfter, type Manifest } from './manifest';
+import { planBlobWrites, readBlob, type BlobAddress, type Edition } from './packing/blobs';
+import { shardOf } from './packing/shards';
+
+/** State is saved and restored a slice at a time, so that there is never a second whole copy in memory. */
+const SLICES = [0, 1, 2, 3, 4, 5, 6, 7];
+/** The history is large and changes slowly. In between, a checkpoint holds only what has changed. */
+const HISTORY_EVERY_S = HOUR_S;
+
+interface StateSlice {
+  aircraft: SavedState;
+  newHistory: SavedState;
+}
+
+/** The whole state at one moment. It takes effect when its writes are in and `publish` has changed the manifest. */
+export interface PlannedCheckpoint {
+  writes: PlannedWrite[];
+  publish: (manifest: Manifest) => Manifest;
+}
+
+function sliceAddress(collection: 'checkpoints' | 'history', edition: Edition, slice: number): BlobAddress {
+  return { collection, edition, name: `slice${slice}` };
+}
+
+function commonAddress(edition: Edition): BlobAddress {
+  return { collection: 'checkpoints', edition, name: 'common' };
+}
+
+/** The detector and the open chunks must stand as the manifest's latest tick left them. */
+export function planCheckpoint(
+  manifest: Manifest,
+  detector: Detector,
+  openChunks: TrackChunk[],
+): PlannedCheckpoint {
+  const { serial: lastTick, nowS } = manifest.latest!;
+  const { edition: checkpoint, writes } = planOpenChunks(editionAfter(manifest.checkpoint, nowS), openChunks);
+  const history =
+    manifest.history && nowS - manifest.history.nowS < HISTORY_EVERY_S
+      ? manifest.history
+      : editionAfter(manifest.history, nowS);
+
+  writes.push(...planBlobWrites(commonAddress(checkpoint), detector.saveCommon()));
+  for (const slice of SLICES) {
+    const belongs = (key: string) => shardOf(key, SLICES.length) === slice;
+    const state: StateSlice = {
+      aircraft: detector.saveAircraft(belongs),
+      newHistory: detector.saveHistory((key, changedAt) => changedAt >= history.nowS && belongs(key)),
+    };
+    writes.push(...planBlobWrites(sliceAddress('checkpoints', checkpoint, slice), state));
+    if (history !== manifest.history) {
+      writes.push(...planBlobWrites(sliceAddress('history', history, slice), detector.saveHistory(belongs)));
+    }
+  }
+
+  return {
+    writes,
+    publish: (later) => ({
+      ...later,
+      history,
+      checkpoint,
+      ticks: later.ticks.filter(({ serial }) => serial > lastTick),
+    }),
+  };
+}
+
+/** Fills a fresh detector. A blob is missing only when ingest stood still for so long that it was purged. */
+export async function restoreCheckpoint(
+  db: Database,
+  { history, checkpoint }: Manifest,
+  detector: Detector,
+): Promise<void> {
+  if (!history || !checkpoint) return;
+  for (const slice of SLICES) {
+    const [oldHistory, state] = await Promise.all([
+      readBlob<SavedState>(db, sliceAddress('history', history, slice)),
+      readBlob<StateSlice>(db, sliceAddress('checkpoints', checkpoint, slice)),
+    ]);
+    if (oldHistory) detector.restoreHistory(oldHistory);
+    if (!state) continue;
+    detector.restoreHistory(state.newHistory);
+    detector.restoreAircraft(state.aircraft);
+  }
+  const common = await readBlob<SavedState>(db, commonAddress(checkpoint));
+  if (common) detector.restoreCommon(common);
+}

@@ -1,0 +1,88 @@
+import { fromTrackRow, type TrackPoint, type TrackRow } from '@oddtrack/shared';
+import type { Database, PlannedWrite } from './database';
+import type { TrackChunk } from './flightWrites';
+import type { Manifest, PointsEdition } from './manifest';
+import { createListReader, planBlobWrites, readBlob, type BlobAddress, type Edition } from './packing/blobs';
+import { dealIntoShards, shardOf } from './packing/shards';
+import { decodeTrack } from './packing/trackCodec';
+
+// Points that have not reached their flight's document yet: those up to the checkpoint, then each tick's tail.
+
+const POINTS_PER_TAIL_SHARD = 3_000;
+const BYTES_PER_OPEN_SHARD = 200_000;
+const ENTRY_OVERHEAD_BYTES = 20;
+const CACHED_SHARDS = 64;
+
+export type FlightPoint = [flightId: string, row: TrackRow];
+
+interface PlannedPoints {
+  edition: PointsEdition;
+  writes: PlannedWrite[];
+}
+
+function addressOf(collection: 'tails' | 'checkpoints', edition: Edition, shard: number): BlobAddress {
+  return { collection, edition, name: `points${shard}` };
+}
+
+function planShards(
+  collection: 'tails' | 'checkpoints',
+  edition: PointsEdition,
+  entries: [flightId: string, value: unknown][],
+): PlannedPoints {
+  const writes = dealIntoShards(entries, edition.shardCount).flatMap((shard, index) =>
+    planBlobWrites(addressOf(collection, edition, index), shard),
+  );
+  return { edition, writes };
+}
+
+export function planTail(tick: Edition, points: FlightPoint[]): PlannedPoints {
+  const shardCount = Math.ceil(points.length / POINTS_PER_TAIL_SHARD);
+  const newestPointAt = points.reduce((newest, [, [t]]) => Math.max(newest, t), 0);
+  return planShards('tails', { ...tick, shardCount, newestPointAt }, points);
+}
+
+export function planOpenChunks(checkpoint: Edition, chunks: TrackChunk[]): PlannedPoints {
+  const totalBytes = chunks.reduce((sum, { bytes }) => sum + bytes.length + ENTRY_OVERHEAD_BYTES, 0);
+  const shardCount = Math.ceil(totalBytes / BYTES_PER_OPEN_SHARD);
+  const newestPointAt = chunks.reduce((newest, { lastT }) => Math.max(newest, lastT), 0);
+  return planShards(
+    'checkpoints',
+    { ...checkpoint, shardCount, newestPointAt },
+    chunks.map(({ flightId, bytes }) => [flightId, bytes]),
+  );
+}
+
+export async function readOpenChunks(db: Database, checkpoint: PointsEdition) {
+  const shards = await Promise.all(
+    Array.from({ length: checkpoint.shardCount }, (_, shard) =>
+      readBlob<[flightId: string, bytes: Buffer][]>(db, addressOf('checkpoints', checkpoint, shard)),
+    ),
+  );
+  return shards.flatMap((shard) => shard ?? []);
+}
+
+const shardReaders = new WeakMap<Database, ReturnType<typeof createListReader>>();
+
+/** At least the flight's unflushed points from `fromS` on, oldest first. Some may have been flushed meanwhile. */
+export async function readLivePoints(
+  db: Database,
+  { checkpoint, ticks }: Manifest,
+  flightId: string,
+  fromS: number,
+): Promise<TrackPoint[]> {
+  const readShard = shardReaders.get(db) ?? createListReader(db, CACHED_SHARDS);
+  shardReaders.set(db, readShard);
+
+  async function readEntries<Value>(collection: 'tails' | 'checkpoints', edition: PointsEdition | null) {
+    if (!edition?.shardCount || edition.newestPointAt < fromS) return [];
+    const address = addressOf(collection, edition, shardOf(flightId, edition.shardCount));
+    const entries = await readShard<[string, Value]>(address);
+    return entries.filter((entry) => entry[0] === flightId).map((entry) => entry[1]);
+  }
+
+  const [openChunks, tails] = await Promise.all([
+    readEntries<Buffer>('checkpoints', checkpoint),
+    Promise.all(ticks.map((tick) => readEntries<TrackRow>('tails', tick))),
+  ]);
+  return [...openChunks.flatMap(decodeTrack), ...tails.flat().map(fromTrackRow)];
+}
