@@ -8,8 +8,13 @@ export const refuseUnknownRoute: RequestHandler = (request) => {
 };
 
 export const answerWithError: ErrorRequestHandler = (error: unknown, _request, response, _next) => {
-  if (!(error instanceof ApiError)) logger.error('A request failed', error);
-  const { code, message } =
-    error instanceof ApiError ? error : new ApiError('internal', 'The server failed. Try again.');
+  const { code, message } = refusalOf(error);
   response.status(ERROR_STATUS[code]).json({ error: { code, message } });
 };
+
+function refusalOf(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error instanceof URIError) return new ApiError('invalid_request', 'The path has a malformed % escape.');
+  logger.error('A request failed', error);
+  return new ApiError('internal', 'The server failed. Try again.');
+}

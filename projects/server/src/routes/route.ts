@@ -4,6 +4,9 @@ import type { z } from 'zod';
 import { ApiError } from '../lib/apiError';
 import { identifyCaller, type Caller } from '../middleware/caller';
 import type { ServerServices } from '../services/types';
+import type { Readers } from '../store/readers';
+
+export type RouteFactory = (services: ServerServices, readers: Readers) => Router;
 
 type Input<N extends EndpointName> = z.output<(typeof ENDPOINTS)[N]['request']>;
 

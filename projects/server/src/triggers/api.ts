@@ -3,9 +3,15 @@ import { onRequest } from 'firebase-functions/v2/https';
 import { createApi } from '../app';
 import type { FunctionSetup } from './setup';
 
+/** Each instance counts floods by itself, so this is also what bounds the bill. */
+const MAX_INSTANCES = 20;
+
 export function apiFunction({ services, secrets }: FunctionSetup) {
   const api = once(() => createApi(services()));
-  return onRequest({ invoker: 'public', memory: '512MiB', secrets }, (request, response) => {
-    api()(request, response);
-  });
+  return onRequest(
+    { invoker: 'public', memory: '512MiB', maxInstances: MAX_INSTANCES, secrets },
+    (request, response) => {
+      api()(request, response);
+    },
+  );
 }
