@@ -30,7 +30,6 @@ async function subscriptionOf(services: ServerServices, enquiry: Enquiry): Promi
   const held = await changeRecords(services.db, async (draft) =>
     subscriptionHeldBy(draft, await ownInstall(draft, enquiry.install)),
   );
-  // The receipt of an ended purchase must not cost an install the one that it holds.
   const redeemed = enquiry.receipt && (await redeem(services, enquiry.receipt, enquiry));
   return redeemed ?? (held && refresh(services, held, enquiry));
 }
@@ -40,8 +39,10 @@ async function redeem({ db, receipts }: ServerServices, receipt: Receipt, { inst
   const standing = await receipts.standingOf(purchase, nowS);
   return changeRecords(db, async (draft) => {
     const subscription = await recordStanding(draft, purchase, standing, nowS);
-    if (!isPaid(subscription, nowS)) return null;
-    await takeSeat(draft, subscription, await ownInstall(draft, install), nowS);
+    const own = await ownInstall(draft, install);
+    // An unpaid purchase is kept, as its payment may be pending, but never in place of a running one.
+    if (!isPaid(subscription, nowS) && own.paidUntil !== null) return null;
+    await takeSeat(draft, subscription, own, nowS);
     return subscription;
   });
 }
