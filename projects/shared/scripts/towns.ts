@@ -1,0 +1,48 @@
+import { distanceKm } from '../src/lib/geo';
+import { indexPoints } from '../src/reference/pointIndex';
+import { englishTownName } from './corrections/townNames';
+import { sourceTowns } from './sources';
+
+/** GeoNames' codes for districts, and for places that are abandoned, destroyed or historical. */
+const NOT_A_TOWN = /^PPL(X|Q|W|H|CH)$/;
+const WELL_KNOWN_POPULATION = 40_000;
+/** A smaller town is named only where no larger one is this close. */
+const REMOTE_KM = 50;
+/** The share of a city's reach within which smaller towns are its suburbs. */
+const SUBURB_SHARE = 0.55;
+
+/** How far a town lends its name: 8 km for 10,000 people, 60 km for London. */
+const reachKmOf = (population: number) => 8 * (Math.max(population, 1000) / 10_000) ** 0.3;
+
+const towns = sourceTowns
+  .filter(({ featureCode }) => !NOT_A_TOWN.test(featureCode))
+  .map(({ name, country, featureCode, population, loc }) => ({
+    name: englishTownName(name.replace(/ *[(,/].*/, '')),
+    countryCode: country,
+    isCapital: featureCode === 'PPLC',
+    population,
+    reachKm: reachKmOf(population),
+    lon: loc.coordinates[0],
+    lat: loc.coordinates[1],
+  }))
+  .filter(({ name }) => /^['’‘]?\p{Script=Latin}/u.test(name))
+  .sort((a, b) => b.population - a.population);
+type Town = (typeof towns)[number];
+
+export const townsNear = indexPoints(towns);
+
+/** The towns by which people would describe a position. */
+export function landmarkTowns(): Town[] {
+  const kept = new Set<Town>();
+  for (const town of towns) {
+    const larger = townsNear(
+      town,
+      REMOTE_KM,
+      (other) => kept.has(other) && other.countryCode === town.countryCode,
+    );
+    const isSuburb = larger.some((city) => distanceKm(city, town) < SUBURB_SHARE * city.reachKm);
+    if (town.isCapital || larger.length === 0 || (town.population >= WELL_KNOWN_POPULATION && !isSuburb))
+      kept.add(town);
+  }
+  return [...kept];
+}

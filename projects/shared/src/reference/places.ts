@@ -1,0 +1,90 @@
+import { iso1A2Code } from '@rapideditor/country-coder';
+import { distanceKm } from '../lib/geo';
+import { once } from '../lib/once';
+import type { Airport } from '../models/airport';
+import type { Place } from '../models/event';
+import type { Continent, LatLon } from '../models/primitives';
+import { countryName } from './countries';
+import townRows from './data/towns.json';
+import { airportsNear } from './nearby';
+import { cellsOf } from './packedRows';
+import { indexPoints } from './pointIndex';
+import { seaAt } from './seas';
+
+/** Any farther, and "near" would mislead. */
+const NEAR_KM = 80;
+/** Keeps a village right below from outbidding the city next to it. */
+const OVERHEAD_KM = 5;
+
+/** Where the border data and the airport data disagree on a region: Crimea, and Western Sahara. */
+const DISPUTED_WITH: Record<string, string> = { RU: 'UA', MA: 'EH' };
+/** Codes that ISO merely reserves, and the countries that those places belong to. */
+const PART_OF: Record<string, string> = {
+  AC: 'SH',
+  TA: 'SH',
+  IC: 'ES',
+  EA: 'ES',
+  DG: 'IO',
+  CQ: 'GG',
+  CP: 'FR',
+  FX: 'FR',
+};
+
+const NAMED_WITH_ARTICLE =
+  /^(United|Netherlands|Philippines|Bahamas|Gambia|Maldives|Seychelles|Comoros|Isle)|Republic|^(?!.* and .* .* ).*(Islands|Territor)/;
+
+const townIndex = once(() =>
+  indexPoints(
+    townRows.map(cellsOf).map(([name = '', countryCode = '', lat, lon, reachKm]) => ({
+      name,
+      countryCode,
+      lat: Number(lat),
+      lon: Number(lon),
+      reachKm: Number(reachKm),
+    })),
+  ),
+);
+
+/** Puts a position into words. At sea it has a country only while it is near a town. */
+export function locate(point: LatLon): { place: Place; countryCode: string | null; continent: Continent } {
+  const [airport] = airportsNear(point, Infinity, undefined, 1) as [Airport];
+  const { continent } = airport;
+  const countryCode = countryAt(point, airport);
+  const town = bestKnownTownNear(point, countryCode);
+  if (town)
+    return {
+      place: { relation: 'near', name: town.name },
+      countryCode: countryCode ?? town.countryCode,
+      continent,
+    };
+  const name = countryCode === null ? seaAt(point) : countryInSentence(countryCode);
+  return { place: { relation: 'over', name }, countryCode, continent };
+}
+
+function countryAt(point: LatLon, nearestAirport: Airport): string | null {
+  const code = countryByBorders(point);
+  const isDisputed =
+    code !== null &&
+    DISPUTED_WITH[code] === nearestAirport.countryCode &&
+    countryByBorders(nearestAirport) === code;
+  return isDisputed ? nearestAirport.countryCode : code;
+}
+
+function countryByBorders({ lat, lon }: LatLon): string | null {
+  const code = iso1A2Code([lon, lat], { level: 'territory' });
+  return code && (PART_OF[code] ?? code);
+}
+
+function bestKnownTownNear(point: LatLon, countryCode: string | null) {
+  const ranked = townIndex()(point, NEAR_KM).map((town) => {
+    // A card names the country too, so a town across the border reads oddly.
+    const abroadFactor = countryCode === null || countryCode === town.countryCode ? 1 : 2;
+    return { town, remoteness: (abroadFactor * (distanceKm(point, town) + OVERHEAD_KM)) / town.reachKm };
+  });
+  return ranked.sort((a, b) => a.remoteness - b.remoteness)[0]?.town;
+}
+
+function countryInSentence(code: string): string {
+  const name = countryName(code);
+  return NAMED_WITH_ARTICLE.test(name) ? `the ${name}` : name;
+}

@@ -1,0 +1,36 @@
+/** Rows of `country|first address|last address`: blocks that states are seen to keep for their armed forces. */
+export const MILITARY_BLOCKS = `
+  EG|010070|01008f
+  DZ|0a4000|0a4fff
+  IT|33fc00|33ffff
+  ES|350000|37ffff
+  FR|3aa000|3affff
+  FR|3b7000|3bffff
+  DE|3e8000|3ebfff
+  DE|3f4000|3fbfff
+  GB|43c000|43cfff
+  AT|444000|446fff
+  BE|44f000|44ffff
+  BG|457000|457fff
+  DK|45f400|45f4ff
+  GR|468000|4683ff
+  HU|473c00|473c0f
+  NO|478100|4781ff
+  NL|480000|480fff
+  PL|48d800|48d87f
+  PT|497c00|497cff
+  CZ|498420|49842f
+  CH|4b7000|4b7fff
+  TR|4b8200|4b82ff
+  SI|506f00|506fff
+  OM|70c070|70c07f
+  SA|710258|71028f
+  SA|710380|71039f
+  IL|738a00|738aff
+  AU|7cf800|7cfaff
+  IN|800200|8002ff
+  US|adf7c8|afffff
+  CA|c20000|c3ffff
+  NZ|c87f00|c87fff
+  BR|e40000|e41fff
+`;
