@@ -26,6 +26,13 @@ export async function locateUser({ mayAsk }: { mayAsk: boolean }): Promise<Where
   }
 }
 
+export type LocationProblem = 'denied' | 'unavailable';
+
+export function problemWith({ status }: Whereabouts): LocationProblem | null {
+  if (status === 'found') return null;
+  return status === 'unavailable' ? status : 'denied';
+}
+
 /** Rounds to 0.1°, about 11 km. No position of the user's leaves the phone any finer. */
 export function coarsen({ lat, lon }: LatLon): LatLon {
   return { lat: Math.round(lat * 10) / 10, lon: Math.round(lon * 10) / 10 };

@@ -1,4 +1,4 @@
-import type { FlightEvent } from '@oddtrack/shared';
+import type { FlightEvent, Highlight } from '@oddtrack/shared';
 import type { LucideIcon } from 'lucide-react-native';
 import Award from 'lucide-react-native/icons/award';
 import ListPlus from 'lucide-react-native/icons/list-plus';
@@ -24,7 +24,7 @@ interface Props {
   /** The data is saved or delayed, so the card cannot claim that the flight is still in the air. */
   outdated?: boolean;
   /** Why the card is among the Highlights. */
-  reason?: string;
+  reason?: Highlight['reason'];
 }
 
 export const EventCard = memo(function EventCard({ event, outdated = false, reason }: Props) {
@@ -61,7 +61,9 @@ export const EventCard = memo(function EventCard({ event, outdated = false, reas
       </View>
       {(reason || outcome || others) && (
         <View style={styles.story}>
-          {reason && <StoryLine icon={Award} tone="accent" text={reason} />}
+          {reason && (
+            <StoryLine icon={Award} tone="accent" text={wording.highlightReason({ event, reason })} />
+          )}
           {others && <StoryLine icon={ListPlus} text={others} />}
           {outcome && (
             <StoryLine icon={flight.status === 'landed' ? PlaneLanding : RadioTower} text={outcome} />
@@ -88,7 +90,7 @@ function StoryLine({ icon: Icon, text, tone = 'muted' }: { icon: LucideIcon; tex
 }
 
 const useStyles = themedStyles((colors) => ({
-  card: { padding: 14, gap: 10 },
+  card: { flexGrow: 1, padding: 14, gap: 10 },
   main: { flexDirection: 'row', gap: 12 },
   words: { flex: 1, gap: 3 },
   topLine: {

@@ -1,7 +1,7 @@
 export const feed = {
+  title: 'Oddtrack',
   view: { label: 'Feed view', latest: 'Latest', highlights: 'Highlights' },
   refresh: 'Refresh',
-  filters: 'Filters',
   card: { also: 'Also: {{rules}}', airportActivity: '{{icao}} · Airport activity' },
   leftOff: 'You left off here',
   noMatch: {
@@ -16,4 +16,10 @@ export const feed = {
     upgrade: 'See 30 days with Pro',
   },
   highlights: { intro: 'The most unusual stories of the last 24 hours, ranked by fixed rules.' },
+  happening: {
+    title: 'Happening now',
+    confirmed: 'Confirmed',
+    none: 'Nothing is unfolding right now. Flights appear here before a rule confirms them.',
+    paused: 'Paused until the connection is back.',
+  },
 };

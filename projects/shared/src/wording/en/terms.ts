@@ -9,7 +9,7 @@ export const TERMS = {
   category: {
     airliner: 'Airliners',
     bizjet: 'Business jets',
-    military: 'Military',
+    military: 'Military aircraft',
     cargo: 'Cargo',
     helicopter: 'Helicopters',
     general: 'General aviation',

@@ -1,0 +1,47 @@
+import type { EventFilter } from '@oddtrack/shared';
+import type { Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useHighlights } from '../../hooks/queries/useHighlights';
+import { OfflineBanner } from '../connection/OfflineBanner';
+import { EventCard } from '../event/EventCard';
+import { Text } from '../ui/Text';
+import { CardList, type CardListHandle } from './CardList';
+import { FeedPlaceholder } from './FeedPlaceholder';
+import { feedStyles } from './feedStyles';
+
+export function HighlightsList({ filter, ref }: { filter: EventFilter | null; ref: Ref<CardListHandle> }) {
+  const { t } = useTranslation('feed');
+  const { highlights, unreachable, refresh } = useHighlights(filter);
+  return (
+    <>
+      {unreachable && highlights && <OfflineBanner style={feedStyles.banner} />}
+      <CardList
+        ref={ref}
+        data={highlights}
+        keyExtractor={({ event }) => event.id}
+        renderItem={({ item }) => (
+          <EventCard event={item.event} reason={item.reason} outdated={unreachable} />
+        )}
+        ListHeaderComponent={
+          highlights?.length ? (
+            <Text variant="caption" tone="muted" style={styles.intro}>
+              {t('highlights.intro')}
+            </Text>
+          ) : null
+        }
+        ListEmptyComponent={
+          <FeedPlaceholder
+            filter={filter}
+            answered={highlights !== undefined}
+            unreachable={unreachable}
+            onRetry={refresh}
+          />
+        }
+        onRefresh={refresh}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ intro: { paddingBottom: 10 } });

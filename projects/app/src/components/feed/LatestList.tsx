@@ -1,0 +1,82 @@
+import { useEffect, useState, type Ref } from 'react';
+import { useDispatch } from 'react-redux';
+import { useFeed } from '../../hooks/queries/useFeed';
+import type { FilterInForce } from '../../hooks/useEventFilter';
+import { useTier } from '../../hooks/useTier';
+import { feedSeen } from '../../store/savedFeed';
+import { OfflineBanner } from '../connection/OfflineBanner';
+import { StaleBanner } from '../connection/StaleBanner';
+import { EventCard } from '../event/EventCard';
+import { Spinner } from '../ui/Spinner';
+import { CardList, type CardListHandle } from './CardList';
+import { EndMark, LeftOffMark } from './FeedMarks';
+import { FeedPlaceholder } from './FeedPlaceholder';
+import { feedStyles } from './feedStyles';
+import { HappeningNow } from './HappeningNow';
+
+const TOP_ZONE = 200;
+
+interface Props {
+  filters: FilterInForce;
+  leftOffAt: number | null;
+  ref: Ref<CardListHandle>;
+}
+
+export function LatestList({ filters, leftOffAt, ref }: Props) {
+  const dispatch = useDispatch();
+  const tier = useTier();
+  const [atTop, setAtTop] = useState(true);
+  const feed = useFeed(filters, atTop);
+  const { events, unreachable, freshness } = feed;
+
+  const newestAt = events?.[0]?.confirmedAt;
+  useEffect(() => {
+    if (newestAt && atTop) dispatch(feedSeen(newestAt));
+  }, [dispatch, newestAt, atTop]);
+
+  const firstSeenIndex = events?.findIndex(
+    ({ confirmedAt }) => (confirmedAt ?? 0) <= (leftOffAt ?? Infinity),
+  );
+  const outdated = feed.isSaved || unreachable || freshness?.stale;
+  const reachesServer = Boolean(events?.length) && !feed.isSaved && !unreachable;
+
+  function followScroll(offsetY: number) {
+    const nowAtTop = offsetY < TOP_ZONE;
+    if (nowAtTop && !atTop && !unreachable) feed.dropLaterPages();
+    setAtTop(nowAtTop);
+  }
+
+  return (
+    <>
+      {unreachable ? (
+        events && <OfflineBanner style={feedStyles.banner} />
+      ) : (
+        <StaleBanner freshness={freshness} style={feedStyles.banner} />
+      )}
+      <CardList
+        ref={ref}
+        data={events}
+        renderItem={({ item, index }) => (
+          <>
+            {index > 0 && index === firstSeenIndex && <LeftOffMark />}
+            <EventCard event={item} outdated={outdated} />
+          </>
+        )}
+        ListHeaderComponent={tier === 'pro' ? <HappeningNow filter={filters.filter} inView={atTop} /> : null}
+        ListEmptyComponent={
+          <FeedPlaceholder
+            filter={filters.filter}
+            answered={events !== undefined}
+            unreachable={unreachable}
+            onRetry={feed.refresh}
+          />
+        }
+        ListFooterComponent={!reachesServer ? null : feed.hasMore ? <Spinner size="small" /> : <EndMark />}
+        onRefresh={feed.refresh}
+        onEndReached={feed.loadMore}
+        onEndReachedThreshold={2}
+        onScroll={({ nativeEvent }) => followScroll(nativeEvent.contentOffset.y)}
+      />
+    </>
+  );
+}

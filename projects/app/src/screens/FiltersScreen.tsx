@@ -1,0 +1,94 @@
+import { AIRCRAFT_CATEGORIES } from '@oddtrack/shared';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { EventTypeFilter } from '../components/filters/EventTypeFilter';
+import { LocationFilter } from '../components/filters/LocationFilter';
+import { SelectionCount } from '../components/filters/SelectionCount';
+import { Button } from '../components/ui/Button';
+import { Chip, ChipGroup } from '../components/ui/Chip';
+import { IconButton } from '../components/ui/IconButton';
+import { RowGroup } from '../components/ui/Row';
+import { Screen } from '../components/ui/Screen';
+import { Section } from '../components/ui/Section';
+import { SwitchRow } from '../components/ui/SwitchRow';
+import { useEventFilter } from '../hooks/useEventFilter';
+import { useWording } from '../hooks/useWording';
+import { toggled } from '../lib/filterPrefs';
+import type { StackScreenProps } from '../navigation/types';
+import { filtersChanged, NO_FILTERS, type FilterPrefs } from '../store/filters';
+import { GUTTER } from '../theme/metrics';
+import { themedStyles } from '../theme/useTheme';
+
+export function FiltersScreen({ navigation }: StackScreenProps<'Filters'>) {
+  const { t } = useTranslation(['filters', 'common']);
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const wording = useWording();
+  const [draft, setDraft] = useState(useEventFilter().prefs);
+  const change = (part: Partial<FilterPrefs>) => setDraft((current) => ({ ...current, ...part }));
+  const { categories } = draft;
+
+  function apply() {
+    dispatch(filtersChanged(draft));
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      kind="sheet"
+      title={t('title')}
+      actions={
+        <>
+          <Button kind="plain" label={t('clear')} onPress={() => setDraft(NO_FILTERS)} />
+          <IconButton icon={X} label={t('common:close')} onPress={() => navigation.goBack()} />
+        </>
+      }
+    >
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        automaticallyAdjustKeyboardInsets
+        contentContainerStyle={styles.sections}
+      >
+        <LocationFilter draft={draft} onChange={change} />
+        <EventTypeFilter draft={draft} onChange={change} />
+        <Section title={t('aircraft')} accessory={<SelectionCount count={categories.length} />}>
+          <ChipGroup>
+            {AIRCRAFT_CATEGORIES.map((category) => (
+              <Chip
+                key={category}
+                label={wording.categoryName(category)}
+                selected={categories.includes(category)}
+                onPress={() => change({ categories: toggled(categories, category) })}
+              />
+            ))}
+          </ChipGroup>
+        </Section>
+        <RowGroup>
+          <SwitchRow
+            title={t('routine.title')}
+            detail={t('routine.detail')}
+            value={draft.includeRoutine}
+            onChange={(includeRoutine) => change({ includeRoutine })}
+          />
+        </RowGroup>
+      </ScrollView>
+      <View style={styles.footer}>
+        <Button label={t('apply')} onPress={apply} />
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  sections: { gap: 22, padding: GUTTER, paddingTop: 8 },
+  footer: {
+    paddingHorizontal: GUTTER,
+    paddingVertical: 12,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));
