@@ -1,4 +1,5 @@
-import { DAY_S, WINDOW_S, type DeviceSettings, type FlightEvent } from '@oddtrack/shared';
+import { DAY_S, type DeviceSettings, type FlightEvent } from '@oddtrack/shared';
+import { purgeTimeOf } from '../store/database';
 
 const MAX_ALERTS_PER_DAY = 20;
 const KEPT_FOR_EMERGENCY_CODES = 5;
@@ -29,7 +30,7 @@ export function logWithAlert(
   return {
     id: installId,
     alerts: [...alerts, { eventId: event.id, sentAt: nowS }],
-    purgeAt: nowS + WINDOW_S.pro,
+    purgeAt: purgeTimeOf(nowS),
   };
 }
 
