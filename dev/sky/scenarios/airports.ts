@@ -1,0 +1,106 @@
+import { distanceKm, MINUTE_S, THRESHOLDS } from '@oddtrack/shared';
+import {
+  cruiseUntil,
+  depart,
+  HOLD_LEG_KM,
+  HOLDING_KT,
+  joinStack,
+  missedApproach,
+  racetrackLap,
+} from '../flight/manoeuvres';
+import { HUBS } from '../network';
+import { between, inTurn, type Random } from '../random';
+import { renumbered, returnLegOf, type Route } from '../routes';
+import { anywhere, eachOf, type Scenario } from './scenario';
+
+const CLUSTER_AIRCRAFT = 5;
+/** Keeps extra flights clear of the numbers that a hub's timetable uses. */
+const EXTRA_FLIGHT_NUMBERS = 1000;
+
+const anyArrival = anywhere(['narrowbody', 'widebody', 'turboprop'], 300, 1400);
+
+function hubArrival(hubIndex: number, turn: number): Route {
+  return renumbered(returnLegOf(inTurn(inTurn(HUBS, hubIndex).departures, turn * 5)), EXTRA_FLIGHT_NUMBERS);
+}
+
+function goAround(times: number): Scenario['fly'] {
+  return (route, random) => {
+    const pilot = depart(route, random);
+    for (let attempt = 0; attempt < times; attempt++) {
+      pilot.approach(route.to, between(random, 250, 650));
+      if (attempt === 0) pilot.cueS = pilot.state.atS - 2.5 * MINUTE_S;
+      pilot.dueS = pilot.state.atS + MINUTE_S;
+      missedApproach(pilot, route.to);
+    }
+    pilot.land(route.to);
+    return pilot;
+  };
+}
+
+function hold(route: Route, random: Random, place: number) {
+  const pilot = depart(route, random);
+  joinStack(pilot, route.to, 7000 + 1000 * place);
+  pilot.cueS = pilot.state.atS - MINUTE_S / 2;
+  const laps = Math.floor(between(random, 3, 7));
+  for (let lap = 1; lap <= laps; lap++) {
+    if (lap === laps) pilot.clearedFt -= 1000 * place;
+    racetrackLap(pilot, HOLD_LEG_KM);
+    if (lap === THRESHOLDS.hold.minTurns) pilot.dueS = pilot.state.atS;
+  }
+  pilot.assignedKt = null;
+  pilot.land(route.to);
+  return pilot;
+}
+
+export const AIRPORT_EVENTS = {
+  go_around: { title: 'Go-around', ruleIds: ['go_around'], cast: anyArrival, fly: goAround(1) },
+  repeated_approaches: {
+    title: 'Two go-arounds',
+    ruleIds: ['go_around', 'repeated_approaches'],
+    cast: anyArrival,
+    fly: goAround(2),
+  },
+  circuit_training: {
+    title: 'Circuit training (routine)',
+    ruleIds: ['go_around', 'repeated_approaches'],
+    cast: eachOf('N C172 KSFB KDAB, G P28A EGTK EGBJ, N C172 KDVT KIWA'),
+    fly: goAround(3),
+  },
+  hold: { title: 'Hold', ruleIds: ['hold'], cast: anyArrival, fly: hold },
+  heathrow_hold: {
+    title: 'Hold at Heathrow',
+    ruleIds: ['hold'],
+    cast: (showing) => [renumbered(hubArrival(0, showing), 2)],
+    fly: hold,
+  },
+  airport_cluster: {
+    title: 'Five aircraft holding at one airport',
+    ruleIds: ['hold', 'airport_cluster'],
+    cast: (showing) =>
+      Array.from({ length: CLUSTER_AIRCRAFT }, (_, place) => hubArrival(showing, showing + place)),
+    fly: hold,
+  },
+  partial_hold: {
+    title: 'Part of a hold (provisional, never confirmed)',
+    ruleIds: [],
+    cast: anywhere(['narrowbody'], 600, 1400),
+    fly(route, random) {
+      const pilot = depart(route, random);
+      // Far enough out to be still airborne when the provisional event is withdrawn.
+      const isWithin = (rangeKm: number) => () => distanceKm(pilot.state, route.to) < rangeKm;
+      cruiseUntil(pilot, route.to, isWithin(320));
+      pilot.clearedFt = 19_000;
+      cruiseUntil(pilot, route.to, isWithin(205));
+      pilot.assignedKt = HOLDING_KT;
+      cruiseUntil(pilot, route.to, isWithin(175));
+      pilot.cueS = pilot.state.atS - MINUTE_S / 2;
+      racetrackLap(pilot, HOLD_LEG_KM / 2);
+      pilot.turn(100);
+      pilot.dueS = pilot.state.atS;
+      pilot.turn(-100);
+      pilot.assignedKt = null;
+      pilot.land(route.to);
+      return pilot;
+    },
+  },
+} satisfies Record<string, Scenario>;
