@@ -1,0 +1,63 @@
+import express, { type RequestHandler } from 'express';
+import getPort, { portNumbers } from 'get-port';
+import { createProxyMiddleware } from 'http-proxy-middleware';
+import ky from 'ky';
+import type { Lifetime } from './lifetime';
+import { projectPath } from './paths';
+import { freePort, LOOPBACK } from './ports';
+import { runTool, startTool, type Tool } from './tool';
+
+const METRO_READY = /Waiting on http/;
+const USUAL_METRO_PORT = 8081;
+
+function expo(folder: string, args: string[], env?: Tool['env']): Tool {
+  return {
+    name: 'Expo',
+    command: [process.execPath, projectPath('node_modules/expo/bin/cli'), ...args],
+    cwd: projectPath(folder),
+    env: {
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
+      BROWSER: 'none',
+      ...env,
+    },
+  };
+}
+
+/** The browser app as Metro serves it, with edits shown live. Answers once the first bundle is built. */
+export async function serveLiveApp(lifetime: Lifetime, onLine: Tool['onLine']): Promise<RequestHandler> {
+  const port = await freePort();
+  const metro = expo('dev', ['start', '--web', '--localhost', '--port', `${port}`], {
+    EXPO_UNSTABLE_HEADLESS: '1',
+  });
+  await startTool(lifetime, { ...metro, readyLine: METRO_READY, onLine });
+
+  const target = `http://${LOOPBACK}:${port}`;
+  // A bundle that fails is no reason to stop: Metro reports the error, and builds again once it is mended.
+  const read = (path: string) => ky.get(target + path, { timeout: false, throwHttpErrors: false }).text();
+  const [, bundlePath] = /<script src="(.+?)"/.exec(await read('/')) ?? [];
+  if (bundlePath) await read(bundlePath);
+  return createProxyMiddleware({ target, ws: true });
+}
+
+/** The browser app as an optimised build. */
+export async function serveExportedApp(lifetime: Lifetime): Promise<RequestHandler> {
+  const folder = lifetime.temporaryFolder();
+  await runTool(lifetime, expo('dev', ['export', '--platform', 'web', '--output-dir', folder]));
+  return express.static(folder);
+}
+
+/** Serves a phone's development build on the local network, and answers with the address to open in it. */
+export async function servePhoneApp(
+  lifetime: Lifetime,
+  devServerUrl: string,
+  onLine: Tool['onLine'],
+): Promise<string> {
+  const port = await getPort({ port: portNumbers(USUAL_METRO_PORT, USUAL_METRO_PORT + 100) });
+  const metro = expo('dev/phone', ['start', '--dev-client', '--lan', '--port', `${port}`], {
+    ODDTRACK_DEV_SERVER_URL: devServerUrl,
+  });
+  await startTool(lifetime, { ...metro, readyLine: METRO_READY, onLine });
+  return `http://${new URL(devServerUrl).hostname}:${port}`;
+}

@@ -1,0 +1,27 @@
+import { existsSync } from 'node:fs';
+import { parseCommandLine, USAGE } from './commandLine';
+import { projectPath } from './paths';
+import { startStack } from './startStack';
+
+const SETTINGS_FILE = projectPath('dev/.env');
+
+async function main(): Promise<void> {
+  if (existsSync(SETTINGS_FILE)) process.loadEnvFile(SETTINGS_FILE);
+  const options = parseCommandLine(process.argv.slice(2), process.env);
+  if (!options) return console.log(USAGE);
+
+  const feedNames = options.realSources?.feeds.map(({ credit }) => credit.name).join(', ');
+  console.log(
+    `Starting Oddtrack on ${options.replayFiles ? 'a recording' : (feedNames ?? 'a simulated sky')}...`,
+  );
+  const { url, appUrl, failure } = await startStack({ ...options, log: (line) => console.log(`  ${line}`) });
+  console.log(
+    `\nOddtrack is running. Ctrl-C stops it.\n  App       ${appUrl}\n  Controls  ${url}/controls\n`,
+  );
+  await failure;
+}
+
+main().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});
