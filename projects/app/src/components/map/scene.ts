@@ -1,5 +1,11 @@
-import type { LatLon } from '@oddtrack/shared';
+import type { LatLon, Silhouette } from '@oddtrack/shared';
+import type { LucideIcon } from 'lucide-react-native';
 
+export const LINE_WIDTH = { solid: 4, dashed: 2.5 };
+export const DASH_PATTERN = [7, 6];
+export const REFRAME_MS = 450;
+
+/** No step of a line crosses 180°. */
 export interface MapLine {
   id: string;
   points: LatLon[];
@@ -11,10 +17,36 @@ export interface MapPin extends LatLon {
   id: string;
   label: string;
   color: string;
+  icon?: LucideIcon;
+  /** An airport's code, shown in place of the icon. */
+  code?: string;
+  /** The event that the map is about. It stands above its point, where other pins sit on theirs. */
+  featured?: boolean;
   onPress?: () => void;
 }
 
-/** What the whole view shows. The map moves only when it is given another frame object. */
+export interface MarkerBox {
+  width: number;
+  height: number;
+  /** How far down the box, from 0 to 1, its point lies. */
+  anchorY: number;
+  /** A higher layer is drawn on top. */
+  layer: number;
+}
+
+export interface Pose extends LatLon {
+  headingDeg: number;
+}
+
+/** The aircraft moves every frame, so it reaches the map by subscription and not through a render. */
+export interface MapAircraft {
+  silhouette: Silhouette;
+  /** The same object until the aircraft moves. */
+  getPose: () => Pose;
+  subscribe: (onMove: () => void) => () => void;
+}
+
+/** What the view shows. Its width sets the scale. The map moves only when it is given another frame object. */
 export interface MapFrame {
   centre: LatLon;
   latSpanDeg: number;
@@ -25,8 +57,13 @@ export interface MapFrame {
 export interface MapViewProps {
   label: string;
   frame: MapFrame;
+  /** How much of the map's foot lies under a sheet. The frame and the map's own logo stay above it. */
+  coveredHeight?: number;
   lines?: MapLine[];
   pins?: MapPin[];
+  aircraft?: MapAircraft;
   /** False for a map that is only a backdrop. */
   interactive: boolean;
+  /** The map has come to rest, whoever moved it. */
+  onSettled?: (shown: MapFrame) => void;
 }
