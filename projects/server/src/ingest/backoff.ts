@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { HOUR_S, MINUTE_S, TICK_S } from '@oddtrack/shared';
-import { FeedStatusError } from '../services/feedClient';
+import { HttpStatusError } from '../services/download';
 import type { FeedSettings } from '../services/feedSettings';
 import type { FeedPauses } from '../store/manifest';
 
@@ -21,7 +21,7 @@ function keyOf(feed: FeedSettings, url: string | null): string {
 
 function waitAfter(error: unknown, failures: number): number {
   const doublingS = TICK_S * 2 ** (failures - 1);
-  if (!(error instanceof FeedStatusError)) return Math.min(doublingS, MAX_FAULT_WAIT_S);
+  if (!(error instanceof HttpStatusError)) return Math.min(doublingS, MAX_FAULT_WAIT_S);
   if (error.status === 401 || error.status === 403) return DENIED_WAIT_S;
   const ownS =
     error.status >= 500 ? Math.min(doublingS, MAX_FAULT_WAIT_S) : Math.min(2 * doublingS, MAX_REFUSAL_WAIT_S);
@@ -48,7 +48,7 @@ export class Backoff {
 
   /** Returns the wait in seconds. */
   failed(feed: FeedSettings, url: string, error: unknown, nowS: number): number {
-    const concernsFeed = error instanceof FeedStatusError && [401, 403, 429].includes(error.status);
+    const concernsFeed = error instanceof HttpStatusError && [401, 403, 429].includes(error.status);
     const key = keyOf(feed, concernsFeed ? null : url);
     const failures = (this.pauses[key]?.failures ?? 0) + 1;
     const waitS = waitAfter(error, failures);

@@ -1,4 +1,4 @@
-import type { Flight, TrackPoint } from '@oddtrack/shared';
+import { flightSchema, type Flight, type TrackPoint } from '@oddtrack/shared';
 import { collectionOf, type Database } from './database';
 import { pageAddress, pageOf, type FlightDocument, type TrackPage } from './flightWrites';
 import { readLivePoints } from './livePoints';
@@ -7,6 +7,8 @@ import { decodeTrack } from './packing/trackCodec';
 
 /** Several times what the busiest helicopter flies in a day. */
 const MAX_FOUND_LEGS = 300;
+
+const parseFlight = (json: string) => flightSchema.parse(JSON.parse(json));
 
 /** A leg with its track up to the last finished tick, or with only the points later than `after`. */
 export async function readFlight(
@@ -18,7 +20,7 @@ export async function readFlight(
   const [own, control] = await db.getAll(collectionOf(db, 'flights').doc(flightId), controlDocument(db));
   const document = own!.data() as FlightDocument | undefined;
   if (!document?.flight) return null;
-  const flight = JSON.parse(document.flight) as Flight;
+  const flight = parseFlight(document.flight);
 
   const [stored, live] = await Promise.all([
     readStoredPoints(db, flightId, document, after),
@@ -53,7 +55,7 @@ export async function findFlights(
   ]);
   const flights = await Promise.all(
     found.docs.map(async (document) => {
-      const flight = JSON.parse(document.get('flight') as string) as Flight;
+      const flight = parseFlight(document.get('flight') as string);
       return asOf(flight, (await readLatestPoints(db, manifest, flight, Infinity)).at(-1));
     }),
   );

@@ -7,7 +7,7 @@ interface Mode {
   arrayConfig?: string;
 }
 
-export interface IndexFile {
+interface IndexFile {
   indexes: { collectionGroup: string; fields: (Mode & { fieldPath: string })[] }[];
   fieldOverrides: { collectionGroup: string; fieldPath: string; indexes: Mode[] }[];
 }
@@ -36,7 +36,7 @@ function conditionsOf({ compositeFilter, fieldFilter, unaryFilter }: QueryFilter
 }
 
 /** Throws where the real Firestore would ask for an index. The emulator never does. */
-export function assertIndexed(query: StructuredQuery, declared = DECLARED_INDEXES): void {
+export function assertIndexed(query: StructuredQuery): void {
   const { collectionId, allDescendants } = query.from[0]!;
   if (allDescendants) throw new Error('The index check does not know collection group queries.');
 
@@ -55,14 +55,14 @@ export function assertIndexed(query: StructuredQuery, declared = DECLARED_INDEXE
   const needed = [...equalities, ...order];
 
   const overrideOf = (path: string) =>
-    declared.fieldOverrides.find(
+    DECLARED_INDEXES.fieldOverrides.find(
       ({ collectionGroup, fieldPath }) => collectionGroup === collectionId && fieldPath === path,
     );
   const hasOwnIndex = ([fieldPath, mode]: Column) =>
     (overrideOf(fieldPath) ?? overrideOf('*'))?.indexes.some((index) => modeOf(index) === mode) ?? true;
   if ((order.length === 0 || needed.length === 1) && needed.every(hasOwnIndex)) return;
 
-  const hasComposite = declared.indexes.some(({ collectionGroup, fields }) => {
+  const hasComposite = DECLARED_INDEXES.indexes.some(({ collectionGroup, fields }) => {
     const columns = fields.map((field): Column => [field.fieldPath, modeOf(field)]);
     const comparable = [...columns.slice(0, equalities.length).sort(), ...columns.slice(equalities.length)];
     return collectionGroup === collectionId && isDeepStrictEqual(comparable, needed);

@@ -8,7 +8,7 @@ export interface FieldValue {
   arrayValue?: { values?: FieldValue[] };
 }
 
-export interface WriteRequest {
+interface WriteRequest {
   writes: { update?: { name: string; fields: Record<string, FieldValue> }; delete?: string }[];
 }
 
