@@ -10,7 +10,7 @@ import { requireEmulatorTools } from './prerequisites';
 import { startTool } from './tool';
 
 export const PROJECT_ID = 'demo-oddtrack';
-const ROUTINE_LINE = /^\s*$|^[i✔┌│├└] ?|^ +(Emulator Hub|Other reserved)|^Issues\?|Java version < 21/;
+const ROUTINE_LINE = /^[i✔┌│├└] ?|^ +(Emulator Hub|Other reserved)|^Issues\?|Java version < 21/;
 
 interface EmulatorOptions {
   /** Without them only Firestore starts. */
@@ -60,7 +60,8 @@ export async function launchEmulators(
       NO_UPDATE_NOTIFIER: '1',
     },
     readyLine: /All emulators ready/,
-    onLine: (line) => ROUTINE_LINE.test(line) || onLine?.(line),
+    routineLine: ROUTINE_LINE,
+    onLine,
   });
   return {
     firestoreHost: `${LOOPBACK}:${emulators.firestore.port}`,

@@ -7,7 +7,10 @@ import { projectPath } from './paths';
 import { freePort, LOOPBACK } from './ports';
 import { runTool, startTool, type Tool } from './tool';
 
-const METRO_READY = /Waiting on http/;
+const METRO_LINES = {
+  readyLine: /Waiting on http/,
+  routineLine: /^Logs for your project|^Web Bundled|% \( *\d+\/\d+\)$/,
+};
 const USUAL_METRO_PORT = 8081;
 
 function expo(folder: string, args: string[], env?: Tool['env']): Tool {
@@ -31,7 +34,7 @@ export async function serveLiveApp(lifetime: Lifetime, onLine: Tool['onLine']): 
   const metro = expo('dev', ['start', '--web', '--localhost', '--port', `${port}`], {
     EXPO_UNSTABLE_HEADLESS: '1',
   });
-  await startTool(lifetime, { ...metro, readyLine: METRO_READY, onLine });
+  await startTool(lifetime, { ...metro, ...METRO_LINES, onLine });
 
   const target = `http://${LOOPBACK}:${port}`;
   // A bundle that fails is no reason to stop: Metro reports the error, and builds again once it is mended.
@@ -58,6 +61,6 @@ export async function servePhoneApp(
   const metro = expo('dev/phone', ['start', '--dev-client', '--lan', '--port', `${port}`], {
     ODDTRACK_DEV_SERVER_URL: devServerUrl,
   });
-  await startTool(lifetime, { ...metro, readyLine: METRO_READY, onLine });
+  await startTool(lifetime, { ...metro, ...METRO_LINES, onLine });
   return `http://${new URL(devServerUrl).hostname}:${port}`;
 }

@@ -39,13 +39,19 @@ export async function runTool(lifetime: Lifetime, { name, command, cwd, env, onL
   if (child.exitCode !== 0) throw new Error(`${name} failed:\n${lastLines.join('\n')}`);
 }
 
+interface LastingTool extends Tool {
+  readyLine: RegExp;
+  /** `onLine` hears what follows the ready line, except for these. */
+  routineLine?: RegExp;
+}
+
 /** Starts a program that should keep running, and waits for the line that says it is ready. */
-export function startTool(lifetime: Lifetime, tool: Tool & { readyLine: RegExp }): Promise<void> {
+export function startTool(lifetime: Lifetime, tool: LastingTool): Promise<void> {
   return new Promise((resolve) => {
     let isReady = false;
     const onLine = (line: string) => {
-      if (isReady) return tool.onLine?.(line);
-      isReady = tool.readyLine.test(line);
+      if (isReady && line.trim() && !tool.routineLine?.test(line)) tool.onLine?.(line);
+      isReady ||= tool.readyLine.test(line);
       if (isReady) resolve();
     };
     runTool(lifetime, { ...tool, onLine }).then(
