@@ -1,10 +1,12 @@
-import { collectionOf } from '../store/database';
+import type { FlightEvent } from '@oddtrack/shared';
+import { collectionOf, type Database, type PlannedWrite } from '../store/database';
 import { createEventPlanner } from '../store/eventWrites';
 import { Lease } from '../store/lease';
+import type { Manifest } from '../store/manifest';
 import { readStories } from '../store/storyDocuments';
 
 /** Every event in the store, in any state, by id. */
-export async function storedEvents(db) {
+export async function storedEvents(db: Database): Promise<FlightEvent[]> {
   const documents = await collectionOf(db, 'events').listDocuments();
   const stories = await readStories(
     db,
@@ -14,12 +16,16 @@ export async function storedEvents(db) {
 }
 
 /** Commits as ingest does, and so takes its lease. */
-export async function commitWrites(db, writes, manifestChanges = {}) {
+export async function commitWrites(
+  db: Database,
+  writes: PlannedWrite[],
+  manifestChanges: Partial<Manifest> = {},
+) {
   const lease = new Lease(db);
   await lease.take();
   await lease.commit(writes, { ...lease.manifest, ...manifestChanges });
 }
 
-export async function storeEvents(db, events, nowS) {
+export async function storeEvents(db: Database, events: FlightEvent[], nowS: number) {
   await commitWrites(db, await createEventPlanner(db).plan(events, nowS));
 }
