@@ -34,10 +34,18 @@ export const MISSING_AIRPORTS = rowsOf(`
   }),
 );
 
-/** By the source's ident. */
-export const ICAO_CODES: Record<string, string> = {};
+/** Airports that gained or lost their airlines since the source's list of services was made. */
+export const GAINED_SERVICE = 'VDTI FNBJ VYNT MKJP KMHT VAHS LTDB VNPR LIRZ DNAS'.split(' ');
+export const LOST_SERVICE = 'VDPP LTBA LTAF VARK'.split(' ');
 
-export const SCHEDULED_SERVICE: Record<string, boolean> = {};
+/** The world's busiest airports, roughly in order of passengers. They lead every search. */
+export const BEST_KNOWN =
+  `KATL OMDB KDFW RJTT EGLL KDEN LTFM KORD VIDP ZSPD KLAX ZGGG RKSI LFPG WSSS ZBAA EHAM LEMD
+  KJFK VTBS EDDF ZGSZ KCLT KLAS KMCO WMKK KMIA LEBL ZUTF VABB WIII VHHH OTHH KSEA KPHX KSFO RPLL ZBAD LIRF KEWR
+  KIAH ZSSS CYYZ SKBO MMMX RCTP UUEE SBGR KBOS EGKK EDDM LTFJ YSSY VOBL KMSP YMML EIDW LPPT KLGA LFPO RJAA
+  LOWW LGAV LSZH EGCC EKCH EGSS LIMC KIAD ENGM CYVR KDCA SCEL EDDB KSAN SPJC EBBR SBSP ESSA CYUL EGGW`.split(
+    /\s+/,
+  );
 
 /** By airport or by country. All of China's airports keep Beijing time. */
 export const TIME_ZONES: Record<string, string> = { CN: 'Asia/Shanghai', KXWA: 'America/Chicago' };

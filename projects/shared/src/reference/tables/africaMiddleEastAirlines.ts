@@ -13,11 +13,13 @@ export const AFRICA_MIDDLE_EAST_AIRLINES = `
   ETH|ET|Ethiopian Airlines|ET
   FAD|F3|flyadeal|SA
   FDB|FZ|flydubai|AE
+  FJW|FN|Fastjet|ZW
   GFA|GF|Gulf Air|BH
   IAW|IA|Iraqi Airways|IQ
   IRA|IR|Iran Air|IR
   IRM|W5|Mahan Air|IR
   ISR|6H|Israir|IL
+  IYE|IY|Yemenia|YE
   JMA|JM|Jambojet|KE
   JZR|J9|Jazeera Airways|KW
   KAC|KU|Kuwait Airways|KW
@@ -29,6 +31,7 @@ export const AFRICA_MIDDLE_EAST_AIRLINES = `
   LMU|UJ|AlMasria Universal Airlines|EG
   LNK|4Z|Airlink|ZA
   MAC|3O|Air Arabia Maroc|MA
+  MAI|L6|Mauritania Airlines|MR
   MAU|MK|Air Mauritius|MU
   MEA|ME|Middle East Airlines|LB
   MSC|SM|Air Cairo|EG

@@ -9,6 +9,7 @@ export const AMERICAS_AIRLINES = `
   ANT|4N|Air North|CA
   ARE|4C|LATAM Colombia|CO|LA
   ARG|AR|Aerolíneas Argentinas|AR
+  ARU|AG|Aruba Airlines|AW
   ASA|AS|Alaska Airlines|US
   ASH|YV|Mesa Airlines|US|UA
   AVA|AV|Avianca|CO
@@ -17,6 +18,7 @@ export const AMERICAS_AIRLINES = `
   BBQ||Eastern Air Express|US
   BHS|UP|Bahamasair|BS
   BLS|JV|Bearskin Airlines|CA
+  BMA|2T|BermudAir|BM
   BOV|OB|Boliviana de Aviación|BO
   BRG|8E|Bering Air|US
   BTQ|4B|Boutique Air|US
@@ -40,6 +42,7 @@ export const AMERICAS_AIRLINES = `
   GLG|2K|Avianca Ecuador|EC|AV
   GLO|G3|Gol|BR
   GLR|9M|Central Mountain Air|CA
+  GMT||Magnicharters|MX
   GPD|TJ|Tradewind Aviation|US
   GUN|GV|Grant Aviation|US
   GXA|G6|GlobalX|US
@@ -73,12 +76,14 @@ export const AMERICAS_AIRLINES = `
   PCO|8P|Pacific Coastal Airlines|CA
   PDT|PT|Piedmont Airlines|US|AA
   POE|PD|Porter Airlines|CA
+  PSC|P6|Pascan Aviation|CA
   PTR|P3|Porter Airlines|CA|PD
   PVL|PB|PAL Airlines|CA
   QXE|QX|Horizon Air|US|AS
   ROU|RV|Air Canada Rouge|CA|AC
   RPA|YX|Republic Airways|US|AA DL UA
   RPB|P5|Wingo|CO
+  SCW||SkyWest Charter|US
   SCX|SY|Sun Country Airlines|US
   SIL|3M|Silver Airways|US
   SKU|H2|Sky Airline|CL

@@ -30,6 +30,7 @@ export const ASIA_PACIFIC_AIRLINES = `
   BKP|PG|Bangkok Airways|TH
   BTK|ID|Batik Air|ID
   BTN|B3|Bhutan Airlines|BT
+  BYD|B4|Beond|MV
   CAL|CI|China Airlines|TW
   CBG|GX|GX Airlines|CN
   CBJ|JD|Beijing Capital Airlines|CN
@@ -39,6 +40,7 @@ export const ASIA_PACIFIC_AIRLINES = `
   CDG|SC|Shandong Airlines|CN
   CEB|5J|Cebu Pacific|PH
   CES|MU|China Eastern|CN
+  CGH|GT|Air Guilin|CN
   CHB|PN|West Air|CN
   CHH|HU|Hainan Airlines|CN
   CJX|RY|Jiangxi Air|CN
@@ -131,7 +133,10 @@ export const ASIA_PACIFIC_AIRLINES = `
   SKP|QN|Skytrans|AU
   SKY|BC|Skymark Airlines|JP
   SMR|SZ|Somon Air|TJ
+  SNG|LT|LongJiang Airlines|CN
   SNJ|6J|Solaseed Air|JP
+  SOL|IE|Solomon Airlines|SB
+  SQS|SI|Susi Air|ID
   SRQ|DG|Cebgo|PH
   TAX|XJ|Thai AirAsia X|TH
   TBA|TV|Tibet Airlines|CN

@@ -25,10 +25,12 @@ export const CARGO_AIRLINES = `
   CKK|CK|China Cargo Airlines|CN
   CKS|K4|Kalitta Air|US
   CLX|CV|Cargolux|LU
+  CMA|2C|CMA CGM Air Cargo|FR
   CSB|2I|21 Air|US
   CSG|CZ|China Southern Cargo|CN
   CSS|O3|SF Airlines|CN
   CYZ|CF|China Postal Airlines|CN
+  DHA|Q7|DHL Air Austria|AT
   DHK|D0|DHL Air UK|GB
   DHX|ES|DHL International|BH
   FDX|FX|FedEx|US
@@ -41,12 +43,14 @@ export const CARGO_AIRLINES = `
   HYT|YG|YTO Cargo Airlines|CN
   ICL|5C|Challenge Airlines Israel|IL
   ICV|C8|Cargolux Italia|IT
+  IGT||Georgian Airlines|GE
   IRO||CSA Air|US
   JUS|UJ|USA Jet Airlines|US
   KFS||Kalitta Charters|US
   KII|K5|Kalitta Charters II|US
   KRE||Aerosucre|CO
   LAE|L7|LATAM Cargo Colombia|CO
+  LBQ||Quest Diagnostics|US
   LCO|UC|LATAM Cargo|CL
   LTG|M3|LATAM Cargo Brasil|BR
   LYC|L2|Lynden Air Cargo|US
@@ -63,6 +67,8 @@ export const CARGO_AIRLINES = `
   NPT||West Atlantic UK|GB
   PAC|PO|Polar Air Cargo|US
   PCM||West Air|US
+  RCR||Romcargo Airlines|RO
+  RMY|TH|Raya Airways|MY
   SRR|DJ|Maersk Air Cargo|DK
   SWT|WT|Swiftair|ES
   TAY|3V|ASL Airlines Belgium|BE

@@ -112,6 +112,7 @@ export const EUROPE_AIRLINES = `
   SHT|BA|British Airways|GB
   SHU|HZ|Aurora|RU
   SQP|PQ|SkyUp Airlines|UA
+  STW|2S|Southwind Airlines|TR
   SVR|U6|Ural Airlines|RU
   SWR|LX|Swiss|CH
   SXS|XQ|SunExpress|TR
