@@ -7,6 +7,10 @@ import { storeFlights, storeTick } from '../test-utils/storedFlights';
 const HEATHROW = { icao: 'egll' };
 const holdsAt = (time, count, overrides = {}) =>
   Array.from({ length: count }, () => newEvent('hold', time, overrides));
+const episodeOf = (newestFirst) => ({
+  ...newCluster(newestFirst[0].confirmedAt, newestFirst),
+  windowStart: newestFirst.at(-1).windowStart,
+});
 
 it('lists the last hour’s holds and go-arounds with their tracks, and counts each aircraft once', async () => {
   const { db, store, free, time } = await startApi();
@@ -92,6 +96,40 @@ it('keeps an airport’s daily holding out of Highlights, and lets in the same h
     { event: atGatwick, reason: { kind: 'rare_rule', eventCount: 5 } },
   ]);
   expect((await free.ask('highlights', { filter: { categories: ['cargo'] } })).highlights).toEqual([]);
+});
+
+it('adds an old episode with all of its events, and gives its tracks in place of the last hour’s', async () => {
+  const { db, store, free } = await startApi();
+  const members = Array.from({ length: 60 }, (_, index) =>
+    newEvent('hold', NOW - 20 * HOUR_S - index * MINUTE_S),
+  );
+  const cluster = episodeOf(members);
+  const [bystander, current] = [newEvent('hold', NOW - 19 * HOUR_S), newEvent('hold', NOW - 600)];
+  await store([...members, cluster, bystander, current]);
+  await storeFlights(db, [members[0].flight, members[1].flight, current.flight]);
+
+  const { episode, events, tracks } = await free.ask('airportActivity', { ...HEATHROW, eventId: cluster.id });
+  expect(episode.event.id).toBe(cluster.id);
+  expect(idsOf(episode.events)).toEqual(idsOf(members));
+  expect(tracks.map(({ eventId }) => eventId)).toEqual(idsOf(members.slice(0, 2)));
+  expect(idsOf(events)).toEqual([current.id]);
+});
+
+it('gives an episode only within the caller’s window, and only a cluster of that airport', async () => {
+  const { store, free, pro } = await startApi();
+  const old = holdsAt(NOW - 20 * DAY_S, 3);
+  const straddling = [600, 300, -600].map((offsetS) => newEvent('hold', NOW - 48 * HOUR_S + offsetS));
+  const [oldCluster, straddlingCluster] = [episodeOf(old), episodeOf(straddling)];
+  await store([...old, ...straddling, oldCluster, straddlingCluster]);
+  const episodeFor = async (caller, eventId, icao = 'EGLL') =>
+    (await caller.ask('airportActivity', { icao, eventId })).episode;
+
+  expect((await episodeFor(pro, oldCluster.id)).events).toHaveLength(3);
+  expect(await episodeFor(free, oldCluster.id)).toBeNull();
+  expect(idsOf((await episodeFor(free, straddlingCluster.id)).events)).toEqual(idsOf(straddling.slice(0, 2)));
+  expect(await episodeFor(pro, oldCluster.id, 'EGKK')).toBeNull();
+  expect(await episodeFor(pro, old[0].id)).toBeNull();
+  expect(await episodeFor(pro, 'nothing')).toBeNull();
 });
 
 it('says when there is no such airport', async () => {

@@ -1,4 +1,4 @@
-import { FEED_PAGE_SIZE, HOUR_S } from '@oddtrack/shared';
+import { FEED_PAGE_SIZE, HOUR_S, type FlightEvent } from '@oddtrack/shared';
 import { findAirport } from '@oddtrack/shared/reference/airports';
 import { canSee } from '../events/access';
 import {
@@ -8,17 +8,43 @@ import {
   usualAircraft,
   type AirportLog,
 } from '../events/airportLog';
+import type { DigestEntry } from '../events/digestEntry';
 import { EVERY_EVENT, type Selection } from '../events/selection';
 import { ApiError } from '../lib/apiError';
+import { freshnessOf } from '../lib/freshness';
+import type { Caller } from '../middleware/caller';
 import { createEventTrackReader } from '../store/eventTracks';
 import { route, type RouteFactory } from './route';
 
 const CHART_HOURS = 24;
 /** More lines than this on one map cannot be told apart. */
 const MAX_TRACKS = 20;
+/** Each is a document to read. */
+const MAX_EPISODE_EVENTS = 150;
 
 export const airportActivityRoute: RouteFactory = (services, readers) => {
   const trackAround = createEventTrackReader(services.db);
+
+  async function visibleCluster(eventId: string, icao: string, caller: Caller) {
+    const event = (await readers.events.story(eventId, caller.nowS)).find(({ id }) => id === eventId);
+    return event?.ruleId === 'airport_cluster' && event.airportIcao === icao && canSee(event, caller)
+      ? event
+      : null;
+  }
+
+  async function visibleEvents(entries: DigestEntry[], limit: number, caller: Caller) {
+    const events = await readers.events.eventsOf(['notable'], entries.slice(0, limit));
+    return events.filter((event) => canSee(event, caller));
+  }
+
+  async function tracksOf(events: FlightEvent[], nowS: number) {
+    const tracks = await Promise.all(
+      events
+        .slice(0, MAX_TRACKS)
+        .map(async (event) => ({ eventId: event.id, track: await trackAround(event, nowS) })),
+    );
+    return tracks.filter(({ track }) => track.length > 0);
+  }
 
   return route(services, 'airportActivity', async (input, caller) => {
     const airport = findAirport(input.icao);
@@ -26,30 +52,33 @@ export const airportActivityRoute: RouteFactory = (services, readers) => {
     const { icao, iata, shortName, name, countryCode, timeZone, lat, lon } = airport;
 
     const { nowS } = caller;
-    const query = { selection: holdsAndGoAroundsAt(icao), fromS: nowS - AIRPORT_LOG_SPAN_S };
+    const cluster = input.eventId ? await visibleCluster(input.eventId, icao, caller) : null;
+    const fromS = Math.min(nowS - AIRPORT_LOG_SPAN_S, cluster?.windowStart ?? nowS);
     const [entries, status] = await Promise.all([
-      readers.events.entries(['notable'], query, nowS),
+      readers.events.entries(['notable'], { selection: holdsAndGoAroundsAt(icao), fromS }, nowS),
       readers.ingestStatus(nowS),
     ]);
     const log = { entries, firstDataAt: status?.firstDataAt ?? null };
 
     const lastHour = [nowS - HOUR_S, nowS + 1] as const;
-    const recent = entries.filter((entry) => reachesInto(entry, ...lastHour)).slice(0, FEED_PAGE_SIZE);
-    const events = (await readers.events.eventsOf(['notable'], recent)).filter((event) =>
-      canSee(event, caller),
-    );
-    const tracks = await Promise.all(
-      events
-        .slice(0, MAX_TRACKS)
-        .map(async (event) => ({ eventId: event.id, track: await trackAround(event, nowS) })),
-    );
+    const recent = entries.filter((entry) => reachesInto(entry, ...lastHour));
+    const memberIds = new Set(cluster?.facts.eventIds);
+    const members = entries.filter(({ id }) => memberIds.has(id));
+    // One after the other, so that an event in both is read once.
+    const events = await visibleEvents(recent, FEED_PAGE_SIZE, caller);
+    const episode = cluster && {
+      event: cluster,
+      events: await visibleEvents(members, MAX_EPISODE_EVENTS, caller),
+    };
     return {
       airport: { icao, iata, shortName, name, countryCode, timeZone, lat, lon },
       events,
-      tracks: tracks.filter(({ track }) => track.length > 0),
+      episode,
+      tracks: await tracksOf(episode?.events ?? events, nowS),
       lastHour: countAircraft(log, ...lastHour),
       usual: usualAircraft(log, ...lastHour),
       hours: chartHours(log, nowS),
+      freshness: freshnessOf(status, nowS),
     };
   });
 };

@@ -116,8 +116,9 @@ export const ENDPOINTS = {
   airportActivity: {
     method: 'get',
     path: '/airports/:icao/activity',
-    request: z.object({ icao: z.string().toUpperCase().pipe(airportCode) }),
-    response: airportActivitySchema,
+    /** `eventId` names a cluster at this airport, which can be far older than the last hour. */
+    request: z.object({ icao: z.string().toUpperCase().pipe(airportCode), eventId: recordId.optional() }),
+    response: airportActivitySchema.extend({ freshness: freshnessSchema }),
   },
   saveSettings: {
     method: 'put',

@@ -17,7 +17,9 @@ export const airportActivitySchema = z.object({
   }),
   /** Holds and go-arounds that reach into the last hour, newest first. */
   events: z.array(eventSchema),
-  /** The stretch of track around each of those events. */
+  /** The cluster that was asked for, with its holds and go-arounds, newest first. Null unless the caller may see it. */
+  episode: z.object({ event: eventSchema, events: z.array(eventSchema) }).nullable(),
+  /** The stretch of track around the newest events of the episode or, without one, of the last hour. */
   tracks: z.array(z.object({ eventId: recordId, track: z.array(trackRowSchema) })),
   lastHour: activityCountsSchema,
   /** The same hour on earlier days. Null until there is a week of history. */
@@ -26,3 +28,10 @@ export const airportActivitySchema = z.object({
   hours: z.array(activityCountsSchema.extend({ startsAt: epochSeconds })),
 });
 export type AirportActivity = z.infer<typeof airportActivitySchema>;
+
+/** Counts swing from day to day by up to this factor, and small ones by up to this many aircraft. */
+const ORDINARY_SWING = { factor: 2, aircraft: 2 };
+
+export function exceedsSwing(count: number, usualCount: number): boolean {
+  return count > Math.max(usualCount * ORDINARY_SWING.factor, usualCount + ORDINARY_SWING.aircraft);
+}
