@@ -27,8 +27,10 @@ export function createMinuteRunner(services: IngestServices): () => Promise<void
     try {
       const { othersWrote } = await memory.lease.take();
       if (othersWrote) memory = { lease: memory.lease };
-      await runMinute(services, memory);
+      const failures = await runMinute(services, memory);
       idle = memory;
+      if (failures.length > 0)
+        throw new AggregateError(failures, `${failures.length} of this run's ticks failed.`);
     } catch (error) {
       if (!(error instanceof LeaseLostError)) throw error;
       logger.warn(error.message);
@@ -36,7 +38,8 @@ export function createMinuteRunner(services: IngestServices): () => Promise<void
   };
 }
 
-async function runMinute(services: IngestServices, memory: Memory): Promise<void> {
+/** Goes on after a failed tick, and returns the errors. */
+async function runMinute(services: IngestServices, memory: Memory): Promise<unknown[]> {
   const { db, clock } = services;
   const { lease } = memory;
   const poller = (memory.poller ??= new FeedPoller(services, lease.manifest.feedPauses));
@@ -45,20 +48,19 @@ async function runMinute(services: IngestServices, memory: Memory): Promise<void
 
   let beat = await beatAfter(lease.manifest.latest?.nowS ?? 0);
   const endS = (Math.floor(beat / MINUTE_S) + 1) * MINUTE_S;
-  let failure: Error | undefined;
+  const failures: unknown[] = [];
   for (; beat < endS; beat = await beatAfter(beat)) {
     try {
       memory.ingester ??= await Ingester.load(db, lease);
       await clock.sleepUntil(beat);
       await memory.ingester.tick(await poller.poll(beat), poller.pauses());
-      failure = undefined;
     } catch (error) {
       if (error instanceof LeaseLostError) throw error;
       logger.error('A tick failed', error);
-      failure = new Error('Ingest ended on a failed tick.', { cause: error });
+      failures.push(error);
       memory.ingester = undefined;
       await clock.sleepUntil(beat);
     }
   }
-  if (failure) throw failure;
+  return failures;
 }
