@@ -39,9 +39,9 @@ export interface Detector {
   saveCommon(): SavedState;
   restoreCommon(state: SavedState): void;
   /**
-   * Learned routes, habits and type counts under the keys for which `belongs` holds.
+   * Learned routes, habits and type counts under the keys for which `belongs` holds. Restoring replaces those keys.
    * Learning a leg twice changes nothing, so replaying batches over restored history is safe.
    */
-  saveHistory(belongs: (key: string) => boolean): SavedState;
+  saveHistory(belongs: (key: string, changedAt: number) => boolean): SavedState;
   restoreHistory(state: SavedState): void;
 }

@@ -1,0 +1,38 @@
+/** Rare type: fewer than 5 legs of this type were seen in the 30 days before. Silent until 30 days have been counted. */
+import { MINUTE_S, THRESHOLDS } from '@oddtrack/shared';
+import { findingOf } from '../events/ledger';
+import { countLeg, priorLegsOfType } from '../history/typeCounts';
+import { pinOf } from '../legs/leg';
+import type { Rule } from './rule';
+
+/** A garbled address can conjure up a rare airframe for a report or two, but not for this long. */
+const REAL_FLIGHT_S = MINUTE_S;
+
+export const rareType: Rule<'counted'> = {
+  id: 'rare_type',
+  onSample(state, sample, ledger) {
+    if (state) return state;
+    const { leg, history } = ledger;
+    const { typeCode } = leg.profile;
+    if (typeCode === null || sample.afterGap || sample.t - leg.firstSeen < REAL_FLIGHT_S) return null;
+
+    countLeg(history, typeCode, leg.firstSeen);
+    const priorLegs = priorLegsOfType(history, typeCode, leg.firstSeen);
+    if (
+      priorLegs !== null &&
+      priorLegs < THRESHOLDS.rare_type.fewerThanLegs &&
+      !findingOf(leg, 'rare_type', 0)
+    ) {
+      const pin = pinOf(sample);
+      ledger.confirm({
+        ruleId: 'rare_type',
+        occurrence: 0,
+        pin,
+        windowStart: leg.firstSeen,
+        windowEnd: pin.t,
+        facts: { priorLegs },
+      });
+    }
+    return 'counted';
+  },
+};

@@ -1,0 +1,128 @@
+import { bearingDeg, distanceKm, RAD_PER_DEG, TRACK_GAP_S, wrapDeg } from '@oddtrack/shared';
+import type { Fix } from './fix';
+import { MAX_SPEED_KT } from './positions';
+import { knotsOver } from './units';
+
+/** A chord must be long enough for the error at its ends not to matter, and speed is averaged over several. */
+const PRECISE = { chordS: 5, chordKm: 0.06, averageS: 30 };
+const COARSE = { chordS: 25, chordKm: 1, averageS: 90 };
+
+/** One chord may bend from the last by this much, plus a brisk turn for as long as it lasted. */
+const BEND_DEG = 50;
+const BRISK_TURN_DEG_PER_S = 6;
+/** Nearer to a full reversal, left cannot be told from right. */
+const MAX_BEND_DEG = 160;
+/** Slower craft really can turn on the spot. */
+const NIMBLE_KT = 70;
+/** A course that no chord has agreed with for this long was itself the mistake. */
+const COURSE_LIFE_S = 30;
+
+/** How far a reported value may lie from the measured one, which lags behind it. */
+const SPEED_AGREES_KT = 30;
+const SPEED_AGREES_SHARE = 0.2;
+const TRACK_AGREES_DEG = 45;
+const SPEED_PROVEN_SHARE = 0.08;
+
+/** Above cruising speed, thrust and wind shear add this much at most, and a turn out of a gale this much more. */
+const CRUISE_KT = 500;
+const GAIN_KT_PER_S = 1;
+const GAIN_KT_PER_DEG = 3;
+const GUST_KT = 30;
+
+/** Speed, course and turning as the positions show them, measured over chords that begin at `t`, `lat`, `lon`. */
+export interface Motion {
+  t: number;
+  lat: number;
+  lon: number;
+  chordKt: number | null;
+  averageKt: number | null;
+  /** The last speed that was reached in a way that can be flown. */
+  attainedKt: number;
+  courseDeg: number | null;
+  courseAt: number;
+  turnedDeg: number;
+}
+
+export function startMotion(): Motion {
+  return {
+    t: 0,
+    lat: 0,
+    lon: 0,
+    chordKt: null,
+    averageKt: null,
+    attainedKt: MAX_SPEED_KT,
+    courseDeg: null,
+    courseAt: 0,
+    turnedDeg: 0,
+  };
+}
+
+/** Takes in a good position, `silentS` after the one before. False when it makes a corner that cannot be flown. */
+export function followMotion(motion: Motion, fix: Fix, silentS: number, coarse: boolean): boolean {
+  let flyable = true;
+  if (motion.t === 0 || silentS > TRACK_GAP_S || fix.positionJumped) {
+    motion.chordKt = motion.averageKt = motion.courseDeg = null;
+  } else {
+    const { chordS, chordKm, averageS } = coarse ? COARSE : PRECISE;
+    const elapsedS = fix.t - motion.t;
+    if (elapsedS < chordS) return true;
+    const lengthKm = distanceKm(motion, fix);
+    const speedKt = knotsOver(lengthKm, elapsedS);
+    const averageKt = motion.averageKt ?? speedKt;
+    motion.chordKt = Math.round(speedKt);
+    motion.averageKt = Math.round(averageKt + (speedKt - averageKt) * Math.min(1, elapsedS / averageS));
+    if (lengthKm < chordKm) motion.courseDeg = null;
+    else flyable = followCourse(motion, fix, elapsedS) || speedKt < NIMBLE_KT;
+  }
+  motion.t = fix.t;
+  motion.lat = fix.lat;
+  motion.lon = fix.lon;
+  return flyable;
+}
+
+function followCourse(motion: Motion, fix: Fix, elapsedS: number): boolean {
+  const chordDeg = bearingDeg(motion, fix);
+  const bendDeg = wrapDeg(chordDeg - (motion.courseDeg ?? chordDeg));
+  if (Math.abs(bendDeg) > Math.min(MAX_BEND_DEG, BEND_DEG + BRISK_TURN_DEG_PER_S * elapsedS)) {
+    if (fix.t - motion.courseAt > COURSE_LIFE_S) motion.courseDeg = null;
+    return false;
+  }
+  // Meridians converge, so a straight line changes its course: by 180° across a pole. That is no turn.
+  const convergenceDeg = wrapDeg(fix.lon - motion.lon) * Math.sin(fix.lat * RAD_PER_DEG);
+  motion.turnedDeg += bendDeg;
+  motion.courseDeg = wrapDeg(chordDeg + convergenceDeg - 180) + 180;
+  motion.courseAt = fix.t;
+  return true;
+}
+
+function speedsAgree(reportedKt: number, measuredKt: number): boolean {
+  return Math.abs(reportedKt - measuredKt) <= SPEED_AGREES_KT + SPEED_AGREES_SHARE * measuredKt;
+}
+
+/** The reported speed where the positions allow it, else theirs. */
+export function checkedSpeedKt({ averageKt, chordKt }: Motion, reportedKt: number | null): number | null {
+  if (reportedKt === null || reportedKt > MAX_SPEED_KT) return averageKt;
+  if (averageKt === null || chordKt === null) return reportedKt;
+  return speedsAgree(reportedKt, averageKt) || speedsAgree(reportedKt, chordKt) ? reportedKt : averageKt;
+}
+
+/** The reported track where the positions allow it, else the course flown. */
+export function checkedTrackDeg({ courseDeg }: Motion, reportedDeg: number | null): number | null {
+  if (reportedDeg === null || courseDeg === null) return reportedDeg ?? courseDeg;
+  return Math.abs(wrapDeg(reportedDeg - courseDeg)) <= TRACK_AGREES_DEG ? reportedDeg : courseDeg;
+}
+
+/** Whether a speed is certain. After an impossible surge none is, until the speed has come down again. */
+export function proveSpeed(
+  motion: Motion,
+  speedKt: number | null,
+  elapsedS: number,
+  turnDeg: number,
+): boolean {
+  if (speedKt === null) return false;
+  const gainKt = GAIN_KT_PER_S * Math.min(elapsedS, TRACK_GAP_S) + GAIN_KT_PER_DEG * Math.abs(turnDeg);
+  const reachableKt = Math.max(CRUISE_KT, motion.attainedKt) + gainKt;
+  if (speedKt > reachableKt + GUST_KT) return false;
+  motion.attainedKt = Math.round(Math.min(speedKt, reachableKt));
+  return motion.averageKt !== null && Math.abs(speedKt - motion.averageKt) <= SPEED_PROVEN_SHARE * speedKt;
+}
