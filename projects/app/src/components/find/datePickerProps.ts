@@ -5,4 +5,6 @@ export interface DatePickerProps {
   latest: Date;
   onPick: (day: Date) => void;
   onClose: () => void;
+  /** Given when Pro would reach further back than `earliest`. */
+  onUpgrade?: () => void;
 }

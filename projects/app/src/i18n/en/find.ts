@@ -1,1 +1,52 @@
-export const find = {};
+export const find = {
+  title: 'Find a flight',
+  field: 'Flight number or registration',
+  submit: 'Search',
+  tooShort: 'Type a flight number such as BA123, or a registration such as A7-BFS.',
+  day: { label: 'Day', today: 'Today', locked: '{{day}}, with Pro' },
+  calendar: {
+    open: 'Pick a date',
+    openPicked: 'Pick a date, now {{day}}',
+    done: 'Done',
+    upgrade: 'Earlier with Pro',
+    earlierMonth: 'Previous month',
+    laterMonth: 'Next month',
+  },
+  upgrade: 'See 30 days with Pro',
+  guide: {
+    title: 'What you can type',
+    number: { name: 'Flight number', example: 'BA123' },
+    callsign: { name: 'Callsign', example: 'BAW123' },
+    registration: { name: 'Registration', example: 'A7-BFS' },
+    note: 'Capitals, spaces and hyphens make no difference.',
+  },
+  airport: { title: 'Airport activity', detail: 'Holds and go-arounds at any airport' },
+  legs_one: '1 flight',
+  legs_other: '{{count}} flights',
+  timeZone: 'Times in your time zone',
+  notFound: {
+    title: 'No flight found for that day',
+    number: 'Some flights use a callsign that differs from their number. Try the aircraft’s registration.',
+    other: 'Check the spelling, or try another day.',
+  },
+  cutShort: {
+    free: 'Earlier flights are in Pro',
+    freeDetail: 'Part of this day is more than 48 hours ago.',
+    pro: 'Part of this day is more than 30 days ago, and those flights are no longer kept.',
+  },
+  leg: {
+    noAirport: 'Away from an airport',
+    noAirport_first_heard: 'Departure not seen',
+    noAirport_last_heard: 'Landing not seen',
+    noAirport_flying: 'In the air',
+    moment: {
+      departed: 'Departed',
+      first_heard: 'First heard',
+      landed: 'Landed',
+      inferred: 'Landing inferred',
+      last_heard: 'Last heard',
+      flying: 'Not landed yet',
+    },
+    daysLater: '+{{days}}',
+  },
+};

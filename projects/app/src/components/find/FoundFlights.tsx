@@ -1,0 +1,72 @@
+import type { ResponseOf } from '@oddtrack/shared';
+import { looksLikeFlightNumber } from '@oddtrack/shared/reference/flightNumbers';
+import type { UseQueryResult } from '@tanstack/react-query';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useTranslation } from 'react-i18next';
+import { useIsUnreachable } from '../../hooks/queries/useIsUnreachable';
+import { useTier } from '../../hooks/useTier';
+import { OfflineBanner } from '../connection/OfflineBanner';
+import { UnreachableNotice } from '../connection/UnreachableNotice';
+import { Banner } from '../ui/Banner';
+import { Notice } from '../ui/Notice';
+import { Row, RowGroup } from '../ui/Row';
+import { Section } from '../ui/Section';
+import { Spinner } from '../ui/Spinner';
+import { Text } from '../ui/Text';
+import { LegCard } from './LegCard';
+
+interface Props {
+  query: string;
+  found: UseQueryResult<ResponseOf<'find'>>;
+  onUpgrade: () => void;
+}
+
+export function FoundFlights({ query, found, onUpgrade }: Props) {
+  const { t } = useTranslation('find');
+  const tier = useTier();
+  const unreachable = useIsUnreachable(found);
+  if (!found.data)
+    return unreachable ? <UnreachableNotice onRetry={() => void found.refetch()} /> : <Spinner />;
+
+  const { dayCutShort } = found.data;
+  const legs = [...found.data.flights].sort((a, b) => a.firstSeen - b.firstSeen);
+  return (
+    <>
+      {unreachable && <OfflineBanner />}
+      {dayCutShort && tier === 'pro' && (
+        <Banner icon={CalendarClock} tone="muted" message={t('cutShort.pro')} />
+      )}
+      {dayCutShort && tier === 'free' && (
+        <RowGroup>
+          <Row
+            icon={CalendarClock}
+            title={t('cutShort.free')}
+            detail={t('cutShort.freeDetail')}
+            onPress={onUpgrade}
+          />
+        </RowGroup>
+      )}
+      {legs.length === 0 ? (
+        <Notice
+          icon={SearchX}
+          title={t('notFound.title')}
+          body={t(looksLikeFlightNumber(query) ? 'notFound.number' : 'notFound.other')}
+        />
+      ) : (
+        <Section
+          title={t('legs', { count: legs.length })}
+          accessory={
+            <Text variant="caption" tone="muted">
+              {t('timeZone')}
+            </Text>
+          }
+        >
+          {legs.map((flight) => (
+            <LegCard key={flight.id} flight={flight} outdated={unreachable} />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}
