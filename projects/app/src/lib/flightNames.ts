@@ -7,3 +7,8 @@ export function identityLine({ callsign, aircraft: { registration }, icao24 }: F
     [fliesAsRegistration ? null : callsign, registration].filter(Boolean).join(' · ') || icao24.toUpperCase()
   );
 }
+
+/** Empty when neither is known. */
+export function operatorAndType({ aircraft: { operator, typeName, typeCode } }: Flight): string {
+  return [operator, typeName ?? typeCode].filter(Boolean).join(' · ');
+}

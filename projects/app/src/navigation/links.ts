@@ -7,6 +7,10 @@ export function linkToEvent(eventId: string): string {
   return `${LINK_PREFIX}event/${eventId}`;
 }
 
+export function linkToFlight(flightId: string): string {
+  return `${LINK_PREFIX}flight/${flightId}`;
+}
+
 export const LINKING: LinkingOptions<StackRoutes> = {
   prefixes: [LINK_PREFIX],
   config: {

@@ -4,7 +4,7 @@ export const flight = {
   reframe: 'Centre the map',
   scope: { label: 'Stretch shown', event: 'Event', flight: 'Whole flight' },
   legend: { label: 'The track changes colour with altitude, at {{floors}}', thousands: '{{figure}}k' },
-  sheet: { expand: 'Show details', collapse: 'Show map' },
+  sheet: { expand: 'Full story', collapse: 'Show map' },
   route: {
     both: '{{origin}} to {{destination}}',
     roundTrip: '{{origin}} and back',
@@ -16,7 +16,12 @@ export const flight = {
     airborne: 'The track has met none of the rules so far.',
     ended: 'The track met none of the rules.',
   },
-  photo: { credit: '© {{photographer}}', open: 'Open the photo by {{photographer}}' },
+  photo: {
+    credit: '© {{photographer}}',
+    label: 'Photo of the aircraft',
+    hint: 'Opens the photo’s page',
+    unknownType: 'Type unknown',
+  },
   source: { credit: 'Data: {{names}}', licensed: '{{name}} ({{licence}})' },
   readout: {
     altitude: 'Altitude',
@@ -37,8 +42,8 @@ export const flight = {
     before: '{{duration}} before',
     after: '{{duration}} after',
     elapsed: '{{duration}} in',
-    start: 'First position',
-    latest: 'Latest position',
+    first: 'First position',
+    last: 'Latest position',
     gap: 'Gap in coverage',
     notSaved: 'This track isn’t saved on your phone. It loads by itself once you are back online.',
     noPositions: 'No positions have come in for this flight yet.',

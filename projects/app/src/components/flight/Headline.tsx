@@ -1,0 +1,60 @@
+import type { Flight, FlightEvent } from '@oddtrack/shared';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useWording } from '../../hooks/useWording';
+import { identityLine } from '../../lib/flightNames';
+import { routeLine } from '../../lib/routeLine';
+import { FONT } from '../../theme/typography';
+import { EventBadges } from '../event/EventBadges';
+import { TimeAgo } from '../event/TimeAgo';
+import { Badge } from '../ui/Badge';
+import { Text } from '../ui/Text';
+
+interface Props {
+  flight: Flight;
+  event: FlightEvent | undefined;
+  live: boolean;
+}
+
+/** The part of the sheet that never leaves the screen. */
+export function Headline({ flight, event, live }: Props) {
+  const { t } = useTranslation();
+  const wording = useWording();
+  const { operator, typeName, typeCode } = flight.aircraft;
+
+  return (
+    <View style={styles.headline}>
+      {event ? (
+        <View style={styles.topLine}>
+          <EventBadges event={event} live={live} />
+          <Text variant="caption" tone="muted" style={styles.names}>
+            {identityLine(flight)}
+          </Text>
+        </View>
+      ) : (
+        <View style={styles.topLine}>
+          <Text variant="caption" tone="muted" style={styles.names}>
+            {routeLine(flight) ?? operator ?? typeName ?? typeCode}
+          </Text>
+          {live ? <Badge tone="live" label={t('badge.live')} /> : <TimeAgo epochS={flight.lastSeen} />}
+        </View>
+      )}
+      <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
+        {event ? wording.headline(event) : identityLine(flight)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { gap: 1, paddingBottom: 6 },
+  topLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+    minHeight: 21,
+  },
+  names: { fontFamily: FONT.semiBold, flexShrink: 1 },
+});

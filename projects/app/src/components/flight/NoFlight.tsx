@@ -1,0 +1,59 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import CircleOff from 'lucide-react-native/icons/circle-off';
+import Link2Off from 'lucide-react-native/icons/link-2-off';
+import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
+import type { LinkRefusal } from '../../lib/linkRefusal';
+import { UnreachableNotice } from '../connection/UnreachableNotice';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { Screen } from '../ui/Screen';
+import { Spinner } from '../ui/Spinner';
+
+const ICONS = { pro: Lock, expired: CalendarX, withdrawn: CircleOff, unknown: Link2Off };
+
+interface Props {
+  refusal: LinkRefusal | null;
+  /** A flight that can be shown although its event cannot. */
+  openableFlightId?: string;
+  isUnreachable: boolean;
+  onRetry: () => void;
+}
+
+/** Stands in for Flight detail while there is nothing to show, and says why. */
+export function NoFlight({ refusal, openableFlightId: flightId, isUnreachable, onRetry }: Props) {
+  const { t } = useTranslation('flight');
+  const navigation = useNavigation();
+  const waiting = isUnreachable ? <UnreachableNotice onRetry={onRetry} /> : <Spinner />;
+
+  return (
+    <Screen kind="pushed" title={t('title')}>
+      {refusal ? (
+        <Notice
+          icon={ICONS[refusal]}
+          title={t(`refused.${refusal}.title`)}
+          body={t(`refused.${refusal}.body`)}
+        >
+          {refusal === 'pro' && (
+            <Button label={t('refused.seePro')} onPress={() => navigation.navigate('Paywall')} />
+          )}
+          {flightId !== undefined && (
+            <Button
+              kind={refusal === 'pro' ? 'outline' : 'main'}
+              label={t('refused.openFlight')}
+              onPress={() => navigation.dispatch(StackActions.replace('Flight', { flightId }))}
+            />
+          )}
+          <Button
+            kind="outline"
+            label={t('refused.toFeed')}
+            onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Feed' }))}
+          />
+        </Notice>
+      ) : (
+        waiting
+      )}
+    </Screen>
+  );
+}

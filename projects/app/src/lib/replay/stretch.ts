@@ -1,0 +1,62 @@
+import { MINUTE_S, type FlightEvent, type TrackPoint } from '@oddtrack/shared';
+
+/** A span of a flight's time. */
+export interface Stretch {
+  startS: number;
+  endS: number;
+}
+
+/** An event is shown with half its length on either side, within these limits. */
+const LEAD_IN_S = { least: 3 * MINUTE_S, most: 10 * MINUTE_S };
+
+export function clampTo({ startS, endS }: Stretch, timeS: number): number {
+  return Math.max(startS, Math.min(endS, timeS));
+}
+
+export function includes({ startS, endS }: Stretch, timeS: number): boolean {
+  return timeS >= startS && timeS <= endS;
+}
+
+/** How far along the stretch a moment lies, from 0 to 1. */
+export function shareOf(stretch: Stretch, timeS: number): number {
+  return (clampTo(stretch, timeS) - stretch.startS) / Math.max(1, stretch.endS - stretch.startS);
+}
+
+export function timeAt({ startS, endS }: Stretch, share: number): number {
+  return startS + share * (endS - startS);
+}
+
+export function wholeStretch(track: TrackPoint[]): Stretch {
+  return { startS: track[0]?.t ?? 0, endS: track.at(-1)?.t ?? 0 };
+}
+
+export function eventStretch(
+  { windowStart, windowEnd, eventTime }: FlightEvent,
+  track: TrackPoint[],
+): Stretch {
+  const whole = wholeStretch(track);
+  const leadInS = Math.max(
+    LEAD_IN_S.least,
+    Math.min(LEAD_IN_S.most, Math.round((windowEnd - windowStart) / 2)),
+  );
+  // A squawk can be heard after the last position, so the window is first brought onto the track.
+  const firstS = clampTo(whole, Math.min(windowStart, eventTime));
+  const lastS = clampTo(whole, Math.max(windowEnd, eventTime));
+  return { startS: clampTo(whole, firstS - leadInS), endS: clampTo(whole, lastS + leadInS) };
+}
+
+/** The last point at or before a moment, or else the first. */
+export function indexAt(track: TrackPoint[], timeS: number): number {
+  let [low, high] = [0, track.length - 1];
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if ((track[middle]?.t ?? Infinity) <= timeS) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}
+
+/** The points of a stretch, and the one beyond each end. */
+export function pointsAcross(track: TrackPoint[], { startS, endS }: Stretch): TrackPoint[] {
+  return track.slice(indexAt(track, startS), indexAt(track, endS) + 2);
+}

@@ -1,0 +1,10 @@
+import { FlightDetail } from '../components/flight/FlightDetail';
+import { NoFlight } from '../components/flight/NoFlight';
+import { useFlight } from '../hooks/queries/useFlight';
+import type { StackScreenProps } from '../navigation/types';
+
+export function FlightScreen({ route }: StackScreenProps<'Flight'>) {
+  const { record, refusal, isUnreachable, retry } = useFlight(route.params.flightId);
+  if (!record) return <NoFlight refusal={refusal} isUnreachable={isUnreachable} onRetry={retry} />;
+  return <FlightDetail record={record} isUnreachable={isUnreachable} />;
+}
