@@ -11,15 +11,16 @@ import type { Selection } from '../events/selection';
 export interface DigestPage {
   /** Each distinct combination once. */
   traits: EventTraits[];
-  /** Joined by spaces. */
+  /** End to end. The `idLength` column says where each stops. */
   ids: string;
-  /** Unsigned 32-bit numbers, little-endian, one whole column after another. */
-  numbers: DataView;
+  columns: ReturnType<typeof columnsOf>;
 }
 
 export interface PackedPage {
   format: 1;
+  /** Deflated JSON of the traits and ids. */
   text: Buffer;
+  /** Deflated unsigned 32-bit numbers, little-endian, one whole column after another. */
   numbers: Buffer;
 }
 
@@ -30,57 +31,63 @@ export interface DigestQuery {
   before?: ListPosition;
 }
 
-const COLUMN = {
-  listedAt: 0,
-  traits: 1,
-  lat: 2,
-  lon: 3,
-  windowStart: 4,
-  windowEnd: 5,
-  margin: 6,
-  writtenAt: 7,
-};
-const NUMBER_BYTES = 4;
-const ROW_BYTES = Object.keys(COLUMN).length * NUMBER_BYTES;
+const COLUMN_COUNT = 9;
 const STEPS_PER_DEG = 1e5;
 const STEPS_PER_MARGIN_UNIT = 100;
 
-const toSteps = (angleDeg: number) => (angleDeg + 180) * STEPS_PER_DEG;
+const toSteps = (angleDeg: number) => Math.round((angleDeg + 180) * STEPS_PER_DEG);
 const toDeg = (steps: number) => (steps - 180 * STEPS_PER_DEG) / STEPS_PER_DEG;
 
+function columnsOf(numbers: Uint32Array) {
+  const rowCount = numbers.length / COLUMN_COUNT;
+  const column = (index: number) => numbers.subarray(index * rowCount, (index + 1) * rowCount);
+  return {
+    listedAt: column(0),
+    idLength: column(1),
+    traitsIndex: column(2),
+    lat: column(3),
+    lon: column(4),
+    windowStart: column(5),
+    windowEnd: column(6),
+    margin: column(7),
+    writtenAt: column(8),
+  };
+}
+
 export function packPage(entries: DigestEntry[]): PackedPage {
-  const numbers = new DataView(new ArrayBuffer(entries.length * ROW_BYTES));
+  const numbers = new Uint32Array(entries.length * COLUMN_COUNT);
+  const columns = columnsOf(numbers);
   const traits: EventTraits[] = [];
-  const traitIndexes = new Map<string, number>();
+  const traitsIndexes = new Map<string, number>();
 
   entries.forEach((entry, row) => {
     const { ruleId, categories, continent, countryCode, airportIcao } = entry.traits;
     const traitsKey = `${ruleId} ${categories.join()} ${continent} ${countryCode} ${airportIcao}`;
-    const traitIndex = traitIndexes.get(traitsKey) ?? traits.push(entry.traits) - 1;
-    traitIndexes.set(traitsKey, traitIndex);
+    const traitsIndex = traitsIndexes.get(traitsKey) ?? traits.push(entry.traits) - 1;
+    traitsIndexes.set(traitsKey, traitsIndex);
 
-    const write = (column: number, value: number) =>
-      numbers.setUint32((column * entries.length + row) * NUMBER_BYTES, Math.round(value), true);
-    write(COLUMN.listedAt, entry.listedAt);
-    write(COLUMN.traits, traitIndex);
-    write(COLUMN.lat, toSteps(entry.lat));
-    write(COLUMN.lon, toSteps(entry.lon));
-    write(COLUMN.windowStart, entry.windowStart);
-    write(COLUMN.windowEnd, entry.windowEnd);
-    write(COLUMN.margin, entry.margin * STEPS_PER_MARGIN_UNIT);
-    write(COLUMN.writtenAt, entry.writtenAt);
+    columns.listedAt[row] = entry.listedAt;
+    columns.idLength[row] = entry.id.length;
+    columns.traitsIndex[row] = traitsIndex;
+    columns.lat[row] = toSteps(entry.lat);
+    columns.lon[row] = toSteps(entry.lon);
+    columns.windowStart[row] = entry.windowStart;
+    columns.windowEnd[row] = entry.windowEnd;
+    columns.margin[row] = Math.round(entry.margin * STEPS_PER_MARGIN_UNIT);
+    columns.writtenAt[row] = entry.writtenAt;
   });
 
   // The newest page is packed again at every tick.
   const quickly = { level: constants.Z_BEST_SPEED };
-  const text = JSON.stringify({ traits, ids: entries.map(({ id }) => id).join(' ') });
+  const text = JSON.stringify({ traits, ids: entries.map(({ id }) => id).join('') });
   return { format: 1, text: deflateSync(text, quickly), numbers: deflateSync(numbers, quickly) };
 }
 
 export function unpackPage(packed: PackedPage): DigestPage {
-  const text = JSON.parse(inflateSync(packed.text).toString()) as Omit<DigestPage, 'numbers'>;
-  const { buffer, byteOffset, byteLength } = inflateSync(packed.numbers);
-  return { ...text, numbers: new DataView(buffer, byteOffset, byteLength) };
+  const { traits, ids } = JSON.parse(inflateSync(packed.text).toString()) as Omit<DigestPage, 'columns'>;
+  // Copied, because a Buffer need not start on a multiple of four bytes.
+  const { buffer } = new Uint8Array(inflateSync(packed.numbers));
+  return { traits, ids, columns: columnsOf(new Uint32Array(buffer)) };
 }
 
 /** The page's first `limit` matches, newest first. */
@@ -89,34 +96,33 @@ export function scanPage(
   { selection, fromS, before }: DigestQuery,
   limit = Infinity,
 ): DigestEntry[] {
-  const rowCount = page.numbers.byteLength / ROW_BYTES;
-  const read = (column: number, row: number) =>
-    page.numbers.getUint32((column * rowCount + row) * NUMBER_BYTES, true);
+  const { ids, columns } = page;
   const acceptedTraits = page.traits.map((traits) => (selection.acceptsTraits(traits) ? traits : null));
   const matches: DigestEntry[] = [];
   if (!acceptedTraits.some(Boolean)) return matches;
 
-  let ids: string[] | undefined;
-  for (let row = rowCount - 1; row >= 0 && matches.length < limit; row--) {
-    const listedAt = read(COLUMN.listedAt, row);
+  let idStart = ids.length;
+  for (let row = columns.listedAt.length - 1; row >= 0 && matches.length < limit; row--) {
+    const idEnd = idStart;
+    idStart -= columns.idLength[row]!;
+    const listedAt = columns.listedAt[row]!;
     if (listedAt < fromS) break;
-    const traits = acceptedTraits[read(COLUMN.traits, row)];
+    const traits = acceptedTraits[columns.traitsIndex[row]!];
     if (!traits || (before && listedAt > before.listedAt)) continue;
-    const lat = toDeg(read(COLUMN.lat, row));
-    const lon = toDeg(read(COLUMN.lon, row));
+    const lat = toDeg(columns.lat[row]!);
+    const lon = toDeg(columns.lon[row]!);
     if (!selection.acceptsPlace(lat, lon)) continue;
 
-    ids ??= page.ids.split(' ');
     const entry: DigestEntry = {
       listedAt,
-      id: ids[row] ?? '',
+      id: ids.slice(idStart, idEnd),
       traits,
       lat,
       lon,
-      windowStart: read(COLUMN.windowStart, row),
-      windowEnd: read(COLUMN.windowEnd, row),
-      margin: read(COLUMN.margin, row) / STEPS_PER_MARGIN_UNIT,
-      writtenAt: read(COLUMN.writtenAt, row),
+      windowStart: columns.windowStart[row]!,
+      windowEnd: columns.windowEnd[row]!,
+      margin: columns.margin[row]! / STEPS_PER_MARGIN_UNIT,
+      writtenAt: columns.writtenAt[row]!,
     };
     if (!before || comparePositions(entry, before) < 0) matches.push(entry);
   }
