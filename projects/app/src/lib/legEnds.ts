@@ -2,32 +2,26 @@ import type { AirportLabel, Flight } from '@oddtrack/shared';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { fromUnixTime } from 'date-fns/fromUnixTime';
 
+/** One end of a leg, claiming no more than was seen. */
 export interface LegEnd {
   moment: 'departed' | 'first_heard' | 'landed' | 'inferred' | 'last_heard' | 'flying';
   airport: AirportLabel | null;
-  time: Date | null;
+  epochS: number | null;
   /** Local midnights since the leg began. */
   daysLater: number;
 }
 
-/** Both ends of a leg, each claiming no more than was seen. */
-export function legEnds(flight: Flight): { start: LegEnd; end: LegEnd } {
-  const first = fromUnixTime(flight.firstSeen);
-  const last = flight.status === 'airborne' ? null : fromUnixTime(flight.lastSeen);
-  const landing = flight.landingInferred ? 'inferred' : 'landed';
-  const endings = { airborne: 'flying', lost: 'last_heard', landed: landing } as const;
+export function startOfLeg({ origin, firstSeen }: Flight): LegEnd {
+  return { moment: origin ? 'departed' : 'first_heard', airport: origin, epochS: firstSeen, daysLater: 0 };
+}
+
+export function endOfLeg({ status, destination, landingInferred, firstSeen, lastSeen }: Flight): LegEnd {
+  if (status === 'airborne') return { moment: 'flying', airport: null, epochS: null, daysLater: 0 };
+  const landing = landingInferred ? 'inferred' : 'landed';
   return {
-    start: {
-      moment: flight.origin ? 'departed' : 'first_heard',
-      airport: flight.origin,
-      time: first,
-      daysLater: 0,
-    },
-    end: {
-      moment: endings[flight.status],
-      airport: flight.destination,
-      time: last,
-      daysLater: last ? differenceInCalendarDays(last, first) : 0,
-    },
+    moment: status === 'lost' ? 'last_heard' : landing,
+    airport: destination,
+    epochS: lastSeen,
+    daysLater: differenceInCalendarDays(fromUnixTime(lastSeen), fromUnixTime(firstSeen)),
   };
 }

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { useWording } from '../../hooks/useWording';
 import { identityLine } from '../../lib/flightNames';
-import { legEnds } from '../../lib/legEnds';
+import { endOfLeg, startOfLeg } from '../../lib/legEnds';
 import { GUTTER } from '../../theme/metrics';
 import { themedStyles, useColors } from '../../theme/useTheme';
 import { AircraftSilhouette } from '../aircraft/AircraftSilhouette';
@@ -26,7 +26,6 @@ export function LegCard({ flight, outdated }: { flight: Flight; outdated: boolea
   const wording = useWording();
   const navigation = useNavigation();
   const { aircraft, flightNumber, firstSeen, lastSeen } = flight;
-  const { start, end } = legEnds(flight);
   const airborne = flight.status === 'airborne';
   const [name, ...details] = [
     [flightNumber, aircraft.operator].filter(Boolean).join(' · '),
@@ -41,7 +40,7 @@ export function LegCard({ flight, outdated }: { flight: Flight; outdated: boolea
       style={styles.card}
     >
       <View style={styles.route}>
-        <LegEndColumn end={start} side="left" />
+        <LegEndColumn end={startOfLeg(flight)} side="left" />
         <View style={styles.between}>
           <View style={styles.heading}>
             <AircraftSilhouette silhouette={aircraft.silhouette} size={32} color={colors.accent} />
@@ -54,7 +53,7 @@ export function LegCard({ flight, outdated }: { flight: Flight; outdated: boolea
             </Text>
           )}
         </View>
-        <LegEndColumn end={end} side="right" />
+        <LegEndColumn end={endOfLeg(flight)} side="right" />
       </View>
       <Perforation />
       <View style={styles.stub}>

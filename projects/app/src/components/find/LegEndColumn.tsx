@@ -1,6 +1,6 @@
-import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { clockTime } from '../../lib/clockTime';
 import type { LegEnd } from '../../lib/legEnds';
 import { Text } from '../ui/Text';
 
@@ -9,7 +9,7 @@ const NO_TIME = '– – : – –';
 
 export function LegEndColumn({ end, side }: { end: LegEnd; side: 'left' | 'right' }) {
   const { t } = useTranslation('find');
-  const { moment, airport, time, daysLater } = end;
+  const { moment, airport, epochS, daysLater } = end;
   const aligned = side === 'right' && styles.rightText;
   return (
     <View style={[styles.column, side === 'right' && styles.rightColumn]}>
@@ -20,8 +20,8 @@ export function LegEndColumn({ end, side }: { end: LegEnd; side: 'left' | 'right
         {airport?.shortName ?? t('leg.noAirport', { context: moment })}
       </Text>
       <View style={styles.time}>
-        <Text aria-hidden={!time} variant="headline" tone={time ? 'text' : 'muted'}>
-          {time ? format(time, 'HH:mm') : NO_TIME}
+        <Text aria-hidden={!epochS} variant="headline" tone={epochS ? 'text' : 'muted'}>
+          {epochS ? clockTime(epochS) : NO_TIME}
         </Text>
         {daysLater > 0 && (
           <Text variant="badge" tone="accent">

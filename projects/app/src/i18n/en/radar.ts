@@ -1,1 +1,40 @@
-export const radar = {};
+export const radar = {
+  view: { label: 'Radar view', scope: 'Scope', list: 'List' },
+  centre: {
+    label: 'Centre',
+    myLocation: 'My location',
+    airport: 'Airport',
+    pickerTitle: 'Centre on an airport',
+  },
+  prompt: {
+    not_asked: {
+      title: 'See what’s flying near you',
+      body: 'Your exact position stays on this phone. Or centre the radar on any airport.',
+    },
+    denied: {
+      title: 'Location is off',
+      body: 'Pick an airport to centre the radar on, or allow location in your phone’s settings.',
+    },
+    unavailable: {
+      title: 'Can’t find your position',
+      body: 'Pick an airport to centre the radar on, or check that location services are on.',
+    },
+    useLocation: 'Use my location',
+    pickAirport: 'Pick an airport',
+  },
+  range: 'Range',
+  count: '{{count}} aircraft within {{range}}',
+  count_zero: 'No aircraft within {{range}}',
+  scope: 'Radar scope. {{summary}}. The List view names each one.',
+  map: 'Map under the radar scope',
+  north: 'N',
+  unlabelled: '{{count}} too close to label',
+  emergency: 'Emergency code',
+  nearest: 'Nearest',
+  nearestFirst: '{{summary}}, nearest first',
+  empty: 'Coverage depends on volunteer receivers. Aircraft appear here as soon as one is heard.',
+  squawk: 'Squawk {{code}}',
+  climbing: 'Climbing',
+  descending: 'Descending',
+  compass: ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'],
+};
