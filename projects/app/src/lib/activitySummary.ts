@@ -1,0 +1,32 @@
+import { exceedsSwing, type AirportActivity, type FlightEvent } from '@oddtrack/shared';
+
+type Counts = AirportActivity['lastHour'];
+
+export const ACTIVITY_KINDS = ['holds', 'goArounds'] as const;
+
+export function againstUsual(lastHour: Counts, usual: Counts): 'busier' | 'quieter' | 'ordinary' {
+  const exceeds = (a: Counts, b: Counts) => ACTIVITY_KINDS.some((kind) => exceedsSwing(a[kind], b[kind]));
+  if (exceeds(lastHour, usual)) return 'busier';
+  return exceeds(usual, lastHour) ? 'quieter' : 'ordinary';
+}
+
+interface EventGroup {
+  title: 'lastHour.list' | 'episode.earlier' | 'episode.all';
+  data: FlightEvent[];
+}
+
+/** The last hour's events, then those of the episode that are not among them. No group is empty. */
+export function eventGroups({ events, episode }: AirportActivity): EventGroup[] {
+  const listed = new Set(events.map(({ id }) => id));
+  const ofEpisode = episode?.events ?? [];
+  const rest = ofEpisode.filter(({ id }) => !listed.has(id));
+  const groups: EventGroup[] = [
+    { title: 'lastHour.list', data: events },
+    { title: rest.length < ofEpisode.length ? 'episode.earlier' : 'episode.all', data: rest },
+  ];
+  return groups.filter(({ data }) => data.length > 0);
+}
+
+export function totalOf({ holds, goArounds }: Counts): number {
+  return holds + goArounds;
+}
