@@ -71,6 +71,11 @@ export const LEARNED_ROUTES = [
   ['SFR2104 B738 FAEL FAOR', 'FALA'],
 ].map(([route = '', alternate = '']) => ({ route: parseRoute(route), alternate }));
 
+/** Also learned, without which a hold near London could be for any of its airports until the flight lands. */
+export const HEATHROW_ARRIVALS = parseRoutes(`
+  BAW1445 A320 EGPH EGLL, KLM1007 B738 EHAM EGLL, EIN1164 A320 EIDW EGLL, AFR1680 A320 LFPG EGLL,
+  DLH1914 A321 EDDF EGLL, BAW1727 A320 LSGG EGLL, SWR1332 BCS3 LSZH EGLL`);
+
 /** Plain flights between bases, without which these types would count as rare. */
 export const MILITARY_FERRIES = parseRoutes(`
   QID71 K35R EGUN ETAR, HOMER52 R135 KLNK KTIK, RCH418 C17 KCHS KDOV, VVRC27 P8 KNIP KNGU,

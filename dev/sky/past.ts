@@ -1,7 +1,7 @@
 import { DAY_S, HOUR_S, MINUTE_S } from '@oddtrack/shared';
 import type { Dispatcher } from './dispatcher';
 import { ordinaryFlight } from './flight/manoeuvres';
-import { HUBS, LEARNED_ROUTES, MILITARY_FERRIES, WORLD_ROUTES } from './network';
+import { HEATHROW_ARRIVALS, HUBS, LEARNED_ROUTES, MILITARY_FERRIES, WORLD_ROUTES } from './network';
 import { OPENING, ROTATION } from './programme';
 import { between, inTurn } from './random';
 import { sectorKm, type Route } from './routes';
@@ -34,6 +34,7 @@ export function pastServices(dispatcher: Dispatcher, startS: number): Sortie[] {
   };
   return [
     ...LEARNED_ROUTES.flatMap(({ route }) => repeat(route, 2 * DAY_S)),
+    ...HEATHROW_ARRIVALS.flatMap((route) => repeat(route, 6 * DAY_S)),
     ...routePerType().flatMap((route) => repeat(route, 4 * DAY_S)),
   ];
 }

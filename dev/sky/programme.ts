@@ -11,7 +11,7 @@ export const OPENING: [ScenarioName, number][] = [
   ['diversion', -11],
   ['widebody_short_hop', -16],
   ['squawk_7600', -21],
-  ['airport_cluster', -26],
+  ['heathrow_cluster', -12],
   ['jet_stream', -30],
   ['circuit_training', -33],
   ['rare_type', -47],

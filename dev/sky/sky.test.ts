@@ -63,9 +63,7 @@ describe('at the start', () => {
       expect(type, report.typeCode).toBeDefined();
       expect(military, report.registration).toBe(report.flaggedMilitary);
       if (!military)
-        expect(countryOfRegistry(report.icao24, null)).toBe(
-          countryOfRegistry('~000000', report.registration),
-        );
+        expect(countryOfRegistry(report.icao24, null)).toBe(countryOfRegistry('ffffff', report.registration));
     }
     const freighter = airframeOf(fleetOf('FDX', 'B763'), 4 * 9 + 2 * 81);
     expect(freighter).toMatchObject({ registration: 'N153FE', icao24: 'a0d5d6' });

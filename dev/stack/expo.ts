@@ -9,7 +9,8 @@ import { runTool, startTool, type Tool } from './tool';
 
 const METRO_LINES = {
   readyLine: /Waiting on http/,
-  routineLine: /^Logs for your project|^Web Bundled|% \( *\d+\/\d+\)$/,
+  // Lines that begin with a bar warn of images in Leaflet's stylesheet, which the map never shows.
+  routineLine: /^\| |^Logs for your project|^Web Bundled|% \( *\d+\/\d+\)$/,
 };
 const USUAL_METRO_PORT = 8081;
 
@@ -57,10 +58,12 @@ export async function servePhoneApp(
   devServerUrl: string,
   onLine: Tool['onLine'],
 ): Promise<string> {
+  const { hostname } = new URL(devServerUrl);
   const port = await getPort({ port: portNumbers(USUAL_METRO_PORT, USUAL_METRO_PORT + 100) });
   const metro = expo('dev/phone', ['start', '--dev-client', '--lan', '--port', `${port}`], {
     ODDTRACK_DEV_SERVER_URL: devServerUrl,
+    REACT_NATIVE_PACKAGER_HOSTNAME: hostname,
   });
   await startTool(lifetime, { ...metro, ...METRO_LINES, onLine });
-  return `http://${new URL(devServerUrl).hostname}:${port}`;
+  return `http://${hostname}:${port}`;
 }

@@ -2,7 +2,6 @@ import { createServer } from 'node:http';
 import { backfill } from '@oddtrack/server/ingest/backfill';
 import express, { type Express } from 'express';
 import { Firestore } from 'firebase-admin/firestore';
-import { lanNetwork } from 'lan-network';
 import type { DevSettings } from '../server/settings';
 import { createApiProxy } from './apiProxy';
 import { createDevRoutes, sourcesOnDevServer } from './devRoutes';
@@ -10,7 +9,7 @@ import { launchEmulators, PROJECT_ID } from './emulators';
 import { serveExportedApp, serveLiveApp, servePhoneApp } from './expo';
 import { FakeClock } from './fakeClock';
 import { Lifetime } from './lifetime';
-import { listenFrom, LOOPBACK } from './ports';
+import { lanAddress, listenFrom, LOOPBACK } from './ports';
 import { requireEmulatorTools } from './prerequisites';
 import { runSchedules } from './scheduler';
 import { batchesUntilHandover, replayedTraffic, simulatedTraffic, type Traffic } from './traffic';
@@ -58,7 +57,7 @@ async function start(lifetime: Lifetime, { log = () => {}, ...options }: StackOp
   const isOnLan = options.app === 'phone';
   const port = await listenFrom(server, options.port ?? 0, isOnLan ? '0.0.0.0' : LOOPBACK);
   lifetime.onStop(() => server.close().closeAllConnections());
-  const url = `http://${isOnLan ? (await lanNetwork({ noDhcp: true })).address : LOOPBACK}:${port}`;
+  const url = `http://${isOnLan ? lanAddress() : LOOPBACK}:${port}`;
 
   const setting = { ...options, lifetime, routes, url, log };
   const [{ appUrl, handler }] = await Promise.all([startApp(setting), startBackend(setting)]);

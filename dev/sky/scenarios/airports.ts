@@ -8,20 +8,18 @@ import {
   missedApproach,
   racetrackLap,
 } from '../flight/manoeuvres';
-import { HUBS } from '../network';
+import { HEATHROW_ARRIVALS } from '../network';
 import { between, inTurn, type Random } from '../random';
-import { renumbered, returnLegOf, type Route } from '../routes';
+import { parseRoutes, type Route } from '../routes';
 import { anywhere, eachOf, type Scenario } from './scenario';
 
-const CLUSTER_AIRCRAFT = 5;
-/** Keeps extra flights clear of the numbers that a hub's timetable uses. */
-const EXTRA_FLIGHT_NUMBERS = 1000;
+const CLUSTERS = [
+  'DAL2140 A321 KMCO KATL, SWA1877 B738 KBNA KATL, DAL1562 A321 KRDU KATL',
+  'EIN2605 A320 EHAM EIDW, RYR1557 B738 EGSS EIDW, KLM1139 E190 EHAM EIDW',
+  'IBE3105 A21N LPPT LEMD, RYR5995 B738 LEPA LEMD, IBE1412 A21N LEBL LEMD',
+].map(parseRoutes);
 
 const anyArrival = anywhere(['narrowbody', 'widebody', 'turboprop'], 300, 1400);
-
-function hubArrival(hubIndex: number, turn: number): Route {
-  return renumbered(returnLegOf(inTurn(inTurn(HUBS, hubIndex).departures, turn * 5)), EXTRA_FLIGHT_NUMBERS);
-}
 
 function goAround(times: number): Scenario['fly'] {
   return (route, random) => {
@@ -70,14 +68,19 @@ export const AIRPORT_EVENTS = {
   heathrow_hold: {
     title: 'Hold at Heathrow',
     ruleIds: ['hold'],
-    cast: (showing) => [renumbered(hubArrival(0, showing), 2)],
+    cast: (showing) => [inTurn(HEATHROW_ARRIVALS, showing)],
+    fly: hold,
+  },
+  heathrow_cluster: {
+    title: 'Five aircraft holding at Heathrow',
+    ruleIds: ['hold', 'airport_cluster'],
+    cast: (showing) => [0, 1, 2, 3, 4].map((place) => inTurn(HEATHROW_ARRIVALS, 5 * showing + place)),
     fly: hold,
   },
   airport_cluster: {
-    title: 'Five aircraft holding at one airport',
+    title: 'Three aircraft holding at one airport',
     ruleIds: ['hold', 'airport_cluster'],
-    cast: (showing) =>
-      Array.from({ length: CLUSTER_AIRCRAFT }, (_, place) => hubArrival(showing, showing + place)),
+    cast: (showing) => inTurn(CLUSTERS, showing),
     fly: hold,
   },
   partial_hold: {

@@ -1,4 +1,4 @@
-import { createDetector } from '@oddtrack/server/detector/detector';
+import { createDetector } from '@oddtrack/server/detector/index';
 import type { ReportBatch } from '@oddtrack/server/detector/report';
 import { TICK_S, type Flight, type FlightEvent } from '@oddtrack/shared';
 
