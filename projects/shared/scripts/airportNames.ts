@@ -59,12 +59,13 @@ interface Named {
   name: string;
   city: string | null;
   population: number;
+  size: SourceAirport['size'];
   hasScheduledService: boolean;
 }
 
 /** A city's main airport goes by the city. Any other goes by its own name, less words such as "Airport". */
 export function shortNameOf(
-  { name, city, population, hasScheduledService }: Named,
+  { name, city, population, size, hasScheduledService }: Named,
   isMainInCity: boolean,
 ): string {
   const firstName = MILITARY_ABBREVIATIONS.reduce(
@@ -78,7 +79,7 @@ export function shortNameOf(
   if (kindOfBase) return isTooLong && mentions(name, city) ? `${city} ${kindOfBase}` : ownName;
   if (!isMainInCity)
     return phraseOf(ownName) === phraseOf(city) ? firstName.replace(/(?<=al|\/.*) Airport$/, '') : ownName;
-  if (isTooLong || mentions(name, city)) return city;
+  if (size === 'large' || isTooLong || mentions(name, city)) return city;
   // One or two words are mostly a place (White Waltham), and more are mostly a person.
   const prefersCity = hasScheduledService || ownName.split(' ').length > 2;
   return prefersCity && (population > 0 || (hasScheduledService && ownName.includes(' '))) ? city : ownName;

@@ -10,6 +10,7 @@ import { timeZoneOf } from './timeZones';
 const NOT_IN_USE = /\b(duplicate|closed|under construction|spam|delete)\b|\(old\)/i;
 /** An island or a resort has more passengers than its nearest town suggests. */
 const MIN_POPULATION_SERVED = 25_000;
+const URALS_LON = 60;
 const SAME_CITY_KM = 100;
 const SIZE_ORDER = { large: 4, medium: 2, small: 0 };
 /** Scheduled service counts for a little more than one step in size. */
@@ -32,8 +33,10 @@ function icaoOf({ ident, gpsCode }: SourceAirport): string {
 
 const listedNear = indexPoints(sources.filter(serviceOf));
 
-/** Russia and Türkiye span two continents, so a neighbour in the same country is asked before the country. */
+/** Some countries span two continents, so a neighbour in the same country is asked before the country. */
 function continentOf(airport: SourceAirport) {
+  // The source puts parts of Siberia in Europe.
+  if (airport.countryCode === 'RU') return Math.abs(airport.lon) > URALS_LON ? 'AS' : 'EU';
   const [listed = airport] = listedNear(
     airport,
     Infinity,

@@ -4,6 +4,7 @@ import type { RunwayEnd } from '../src/reference/runways';
 import { FILLER_WORDS, searchWordsOf } from '../src/reference/searchWords';
 import { buildAirports, type BuiltAirport } from './airports';
 import { COUNTRY_NAMES, NOT_COUNTRIES } from './corrections/countryNames';
+import { shoresByBand } from './shores';
 import { landmarkTowns } from './towns';
 
 function writeRows(name: string, rows: (string | number | null)[][]): void {
@@ -93,6 +94,10 @@ writeRows(
     rounded(lon, 2),
     rounded(reachKm, 0),
   ]),
+);
+writeRows(
+  'shores',
+  shoresByBand().map((lons) => lons.map((lon) => rounded(lon, 1))),
 );
 writeRows(
   'countries',

@@ -14,10 +14,19 @@ const SUBURB_SHARE = 0.55;
 /** How far a town lends its name: 8 km for 10,000 people, 60 km for London. */
 const reachKmOf = (population: number) => 8 * (Math.max(population, 1000) / 10_000) ** 0.3;
 
+/** Drops the macrons and dots of scholarly transliteration (Thāne), save where they are the local spelling. */
+function plainSpelling(name: string, countryCode: string): string {
+  if (['LV', 'LT', 'NZ'].includes(countryCode)) return name;
+  const letters = name.normalize('NFD');
+  const isTransliterated =
+    ['GR', 'VN'].includes(countryCode) || /[\u0304\u0323\u0331]|[HhZz]\u0327/.test(letters);
+  return isTransliterated ? letters.replace(/\p{Mark}/gu, '') : name;
+}
+
 const towns = sourceTowns
   .filter(({ featureCode }) => !NOT_A_TOWN.test(featureCode))
   .map(({ name, country, featureCode, population, loc }) => ({
-    name: englishTownName(name.replace(/ *[(,/].*/, '')),
+    name: englishTownName(plainSpelling(name.replace(/ *[(,/].*/, ''), country)),
     countryCode: country,
     isCapital: featureCode === 'PPLC',
     population,

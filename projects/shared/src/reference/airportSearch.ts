@@ -15,10 +15,7 @@ const MIN_LENGTH_FOR_TYPO = 4;
 /** By code, name or city, best first. One typo in a word is forgiven when nothing matches as typed. */
 export function searchAirports(query: string, limit = 20): Airport[] {
   const terms = termsOf(query.slice(0, MAX_QUERY_LENGTH));
-  if (terms.length === 0) return [];
-  const asTyped = [...rowsWithCode(terms.join('')), ...rowsWithWords(terms)];
-  const rows = asTyped.length > 0 ? asTyped : rowsDespiteTypos(terms);
-  return [...new Set(rows)]
+  return [...new Set(rowsMatching(terms))]
     .slice(0, limit)
     .flatMap((row) => findAirport(row.slice(1, row.indexOf(' ', 1)).toUpperCase()) ?? []);
 }
@@ -31,6 +28,14 @@ function termsOf(query: string): string[] {
         index > 0 && word.length > 2 ? filler.startsWith(word) : filler === word,
       ),
   );
+}
+
+function rowsMatching(terms: string[]): string[] {
+  if (terms.length === 0) return [];
+  const asTyped = [...rowsWithCode(terms.join('')), ...rowsWithWords(terms)];
+  const rows = asTyped.length > 0 ? asTyped : rowsDespiteTypos(terms);
+  // People add a state or a country ("portland oregon"), which the rows do not hold.
+  return rows.length > 0 || terms.length === 1 ? rows : rowsWithWords(terms.slice(0, -1));
 }
 
 function rowsWithCode(code: string): string[] {

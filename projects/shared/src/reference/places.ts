@@ -5,16 +5,17 @@ import type { Airport } from '../models/airport';
 import type { Place } from '../models/event';
 import type { Continent, LatLon } from '../models/primitives';
 import { countryName } from './countries';
-import townRows from './data/towns.json';
 import { airportsNear } from './nearby';
-import { cellsOf } from './packedRows';
 import { indexPoints } from './pointIndex';
-import { seaAt } from './seas';
+import { isOverLand, seaAt } from './seas';
+import { allTowns } from './towns';
 
 /** Any farther, and "near" would mislead. */
 const NEAR_KM = 80;
 /** Keeps a village right below from outbidding the city next to it. */
-const OVERHEAD_KM = 5;
+const OVERHEAD_KM = 10;
+/** A city's fame grows faster than its extent. */
+const FAME_EXPONENT = 1.4;
 
 /** Where the border data and the airport data disagree on a region: Crimea, and Western Sahara. */
 const DISPUTED_WITH: Record<string, string> = { RU: 'UA', MA: 'EH' };
@@ -31,25 +32,16 @@ const PART_OF: Record<string, string> = {
 };
 
 const NAMED_WITH_ARTICLE =
-  /^(United|Netherlands|Philippines|Bahamas|Gambia|Maldives|Seychelles|Comoros|Isle)|Republic|^(?!.* and .* .* ).*(Islands|Territor)/;
+  /^(United|Netherlands|Philippines|Bahamas|Gambia|Maldives|Seychelles|Comoros|Isle)|Republic|^(?!Heard|South Georgia).*(Islands|Territor)/;
 
-const townIndex = once(() =>
-  indexPoints(
-    townRows.map(cellsOf).map(([name = '', countryCode = '', lat, lon, reachKm]) => ({
-      name,
-      countryCode,
-      lat: Number(lat),
-      lon: Number(lon),
-      reachKm: Number(reachKm),
-    })),
-  ),
-);
+const townIndex = once(() => indexPoints(allTowns()));
 
 /** Puts a position into words. At sea it has a country only while it is near a town. */
 export function locate(point: LatLon): { place: Place; countryCode: string | null; continent: Continent } {
   const [airport] = airportsNear(point, Infinity, undefined, 1) as [Airport];
   const { continent } = airport;
-  const countryCode = countryAt(point, airport);
+  const overLand = isOverLand(point);
+  const countryCode = countryAt(point, airport) ?? (overLand ? airport.countryCode : null);
   const town = bestKnownTownNear(point, countryCode);
   if (town)
     return {
@@ -57,8 +49,11 @@ export function locate(point: LatLon): { place: Place; countryCode: string | nul
       countryCode: countryCode ?? town.countryCode,
       continent,
     };
-  const name = countryCode === null ? seaAt(point) : countryInSentence(countryCode);
-  return { place: { relation: 'over', name }, countryCode, continent };
+  // The border data takes in wide stretches of sea, such as half the Gulf of Mexico.
+  if (countryCode !== null && overLand) {
+    return { place: { relation: 'over', name: countryInSentence(countryCode) }, countryCode, continent };
+  }
+  return { place: { relation: 'over', name: seaAt(point) }, countryCode: null, continent };
 }
 
 function countryAt(point: LatLon, nearestAirport: Airport): string | null {
@@ -79,7 +74,10 @@ function bestKnownTownNear(point: LatLon, countryCode: string | null) {
   const ranked = townIndex()(point, NEAR_KM).map((town) => {
     // A card names the country too, so a town across the border reads oddly.
     const abroadFactor = countryCode === null || countryCode === town.countryCode ? 1 : 2;
-    return { town, remoteness: (abroadFactor * (distanceKm(point, town) + OVERHEAD_KM)) / town.reachKm };
+    return {
+      town,
+      remoteness: (abroadFactor * (distanceKm(point, town) + OVERHEAD_KM)) / town.reachKm ** FAME_EXPONENT,
+    };
   });
   return ranked.sort((a, b) => a.remoteness - b.remoteness)[0]?.town;
 }

@@ -1,4 +1,6 @@
 import type { LatLon } from '../models/primitives';
+import shoreRows from './data/shores.json';
+import { cellsOf } from './packedRows';
 
 type Box = [name: string, south: number, north: number, west: number, east: number];
 
@@ -40,6 +42,7 @@ const WATERS: Box[] = [
   ['Davis Strait', 60, 70, -68, -48],
   ['Labrador Sea', 53, 60, -65, -46],
   ['Hudson Bay', 51, 66, -95, -76],
+  ['Hudson Strait', 58, 64.5, -76, -68],
   ['Arctic Ocean', 66, 90, -180, 180],
 
   ['Gulf of Mexico', 21.7, 31, -98, -81.5],
@@ -48,6 +51,8 @@ const WATERS: Box[] = [
   ['Caribbean Sea', 15, 20, -77, -72],
   ['Caribbean Sea', 10, 18.3, -84, -61],
   ['Caribbean Sea', 9, 10, -83, -75],
+  ['Gulf of California', 28, 32, -114.3, -110],
+  ['Gulf of California', 23.5, 28, -112, -107],
   ['Gulf of St Lawrence', 45.7, 51, -67, -58.5],
   ['Gulf of Alaska', 56, 61, -154, -136],
   ['Bering Sea', 56, 66, -180, -158],
@@ -105,10 +110,18 @@ const WATERS: Box[] = [
   ['Indian Ocean', -60, -8, 120, 147],
 ];
 
-/** The name, with its article, of the water at a point that lies in no country. */
+/** Right to about 15 km. Lakes count as land. */
+export function isOverLand({ lat, lon }: LatLon): boolean {
+  const row = shoreRows[Math.floor(((lat + 90) / 180) * shoreRows.length)];
+  const shoresToTheWest = row ? cellsOf(row).filter((shoreLon) => Number(shoreLon) <= lon) : [];
+  return shoresToTheWest.length % 2 === 1;
+}
+
+/** The name, with any article, of the water at a point that is not over land. */
 export function seaAt({ lat, lon }: LatLon): string {
   const box = WATERS.find(
     ([, south, north, west, east]) => lat >= south && lat <= north && lon >= west && lon <= east,
   );
-  return `the ${box?.[0] ?? (lat >= 0 ? 'North Pacific' : 'South Pacific')}`;
+  const name = box?.[0] ?? (lat >= 0 ? 'North Pacific' : 'South Pacific');
+  return name.endsWith(' Bay') ? name : `the ${name}`;
 }
