@@ -1,4 +1,11 @@
-import { DAY_S, MINUTE_S, parseRecordId, type AirportActivity, type RuleId } from '@oddtrack/shared';
+import {
+  DAY_S,
+  exceedsSwing,
+  MINUTE_S,
+  parseRecordId,
+  type AirportActivity,
+  type RuleId,
+} from '@oddtrack/shared';
 import type { DigestEntry } from './digestEntry';
 
 type ActivityCounts = AirportActivity['lastHour'];
@@ -10,8 +17,6 @@ export const AIRPORT_LOG_SPAN_S = (BASELINE_DAYS + 2) * DAY_S;
 
 /** An event is judged with the traffic this long before and after it. */
 const SURROUNDING_S = 30 * MINUTE_S;
-/** Counts swing from day to day by up to this factor, and small ones by up to this many aircraft. */
-const ORDINARY_SWING = { factor: 2, aircraft: 2 };
 /** A hold this many times the week's longest is news even in an ordinary hour. */
 const LONG_HOLD_FACTOR = 1.5;
 
@@ -59,10 +64,8 @@ export function isOrdinaryHolding(log: AirportLog, entry: DigestEntry): boolean 
   if (!usual?.holds) return false;
 
   const actual = countAircraft(log, fromS, toS);
-  const isWithinSwing = (kind: keyof ActivityCounts) =>
-    actual[kind] <= Math.max(usual[kind] * ORDINARY_SWING.factor, usual[kind] + ORDINARY_SWING.aircraft);
-  if (!isWithinSwing('holds')) return false;
-  if (ruleId === 'airport_cluster') return isWithinSwing('goArounds');
+  if (exceedsSwing(actual.holds, usual.holds)) return false;
+  if (ruleId === 'airport_cluster') return !exceedsSwing(actual.goArounds, usual.goArounds);
 
   const weekBefore = entriesOf(log, 'hold', fromS - BASELINE_DAYS * DAY_S, toS - DAY_S);
   return weekBefore.some(({ margin }) => entry.margin <= margin * LONG_HOLD_FACTOR);
