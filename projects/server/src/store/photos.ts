@@ -1,12 +1,19 @@
-import { DAY_S, type Photo } from '@oddtrack/shared';
+import { DAY_S, HOUR_S, type Photo } from '@oddtrack/shared';
 import { collectionOf, type Database } from './database';
 
 /** The photo site's terms let an answer be kept this long and no longer. */
 const KEEP_S = DAY_S;
+/** The purge comes round hourly, so an answer falls due that much early. */
+const PURGE_AFTER_S = KEEP_S - HOUR_S;
 
 /** What the photo site said, which can be that it has none. */
 export interface PhotoAnswer {
   photo: Photo | null;
+}
+
+interface PhotoDocument extends PhotoAnswer {
+  askedAt: number;
+  purgeAt: number;
 }
 
 export async function readPhotoAnswer(
@@ -14,9 +21,8 @@ export async function readPhotoAnswer(
   icao24: string,
   nowS: number,
 ): Promise<PhotoAnswer | null> {
-  const snapshot = await collectionOf(db, 'photos').doc(icao24).get();
-  const stored = snapshot.data() as (PhotoAnswer & { purgeAt: number }) | undefined;
-  return stored && nowS < stored.purgeAt ? { photo: stored.photo } : null;
+  const stored = (await collectionOf(db, 'photos').doc(icao24).get()).data() as PhotoDocument | undefined;
+  return stored && nowS - stored.askedAt < KEEP_S ? { photo: stored.photo } : null;
 }
 
 export async function savePhotoAnswer(
@@ -25,7 +31,6 @@ export async function savePhotoAnswer(
   answer: PhotoAnswer,
   nowS: number,
 ): Promise<void> {
-  await collectionOf(db, 'photos')
-    .doc(icao24)
-    .set({ ...answer, purgeAt: nowS + KEEP_S });
+  const document: PhotoDocument = { ...answer, askedAt: nowS, purgeAt: nowS + PURGE_AFTER_S };
+  await collectionOf(db, 'photos').doc(icao24).set(document);
 }
