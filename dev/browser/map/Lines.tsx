@@ -19,7 +19,7 @@ export function Lines({ map, lines }: { map: Leaflet; lines: MapLine[] }) {
                 lineCap: 'butt',
                 interactive: false,
               }
-            : { color, weight: LINE_WIDTH.solid, smoothFactor: 0.3, interactive: false },
+            : { color, weight: LINE_WIDTH.solid, smoothFactor: 0.8, interactive: false },
         ),
       ),
     ).addTo(map);

@@ -3,11 +3,11 @@ export const MAP_COLORS = {
     sea: '#D3E2F2',
     land: '#F6F7F4',
     outline: '#B9C6D6',
-    town: '#E9E8E2',
+    town: '#F1EBDD',
     graticule: 'rgba(18, 82, 208, 0.07)',
     apron: '#DFE4EC',
     runway: '#7E899C',
-    townName: '#667083',
+    townName: '#788295',
     airportName: '#3563B0',
   },
   dark: {
@@ -18,7 +18,7 @@ export const MAP_COLORS = {
     graticule: 'rgba(116, 171, 255, 0.07)',
     apron: '#2B3549',
     runway: '#8692A9',
-    townName: '#8F9AAF',
+    townName: '#78849B',
     airportName: '#7FA3DB',
   },
 };

@@ -2,18 +2,8 @@ import { FONT } from '@oddtrack/app/src/theme/typography';
 import { travel, type Airport, type LatLon } from '@oddtrack/shared';
 import { allAirports } from '@oddtrack/shared/reference/airports';
 import { runwayEndsOf } from '@oddtrack/shared/reference/runways';
-import { cellsOf } from '@oddtrack/shared/reference/packedRows';
-import townRows from '../../../projects/shared/src/reference/data/towns.json';
+import { allTowns } from '@oddtrack/shared/reference/towns';
 import type { Chart } from './chart';
-
-const TOWNS = townRows
-  .map(cellsOf)
-  .map(([name = '', , lat, lon, reachKm]) => ({
-    name,
-    lat: Number(lat),
-    lon: Number(lon),
-    reachKm: Number(reachKm),
-  }));
 
 /** The scale from which each size of airport is drawn. */
 const FROM_PX_PER_KM: Record<Airport['size'], number> = { large: 1.6, medium: 3.5, small: 7 };
@@ -24,7 +14,8 @@ const RUNWAY_KM = 0.06;
 /** The share of a town's reach that is drawn as built up. */
 const BUILT_UP_SHARE = 0.3;
 const MAX_TOWNS = 120;
-const LABEL_CLEARANCE_PX = { x: 22, y: 34 };
+const NAME_GAP_PX = 22;
+const LABEL_CLEARANCE_PX = { x: 30, y: 44 };
 
 const airportsOn = ({ pxPerKm, isNear }: Chart) =>
   pxPerKm < FROM_PX_PER_KM.large
@@ -33,16 +24,25 @@ const airportsOn = ({ pxPerKm, isNear }: Chart) =>
 
 export function paintPlaces(chart: Chart): void {
   const airports = airportsOn(chart);
-  const towns = TOWNS.filter(chart.isNear).slice(0, MAX_TOWNS);
+  const towns = allTowns().filter(chart.isNear).slice(0, MAX_TOWNS);
   for (const town of towns) paintBuiltUpArea(chart, town, town.reachKm * BUILT_UP_SHARE);
   paintRunways(chart, airports);
 
   const label = labeller(chart);
   for (const airport of airports) {
-    const southEdge = Math.min(airport.lat, ...runwayEndsOf(airport).map(({ lat }) => lat));
-    label(airport.shortName, chart.xOf(airport.lon), chart.yOf(southEdge) + 20, chart.colors.airportName);
+    label(airport.shortName, ...besideRunways(chart, airport), chart.colors.airportName);
   }
   for (const { name, lat, lon } of towns) label(name, chart.xOf(lon), chart.yOf(lat), chart.colors.townName);
+}
+
+/** Tracks run along the runways, so an airport's name goes to one side of them. */
+function besideRunways({ pen, xOf, yOf }: Chart, airport: Airport): [x: number, y: number] {
+  const corners = [airport, ...runwayEndsOf(airport)];
+  const [xs, ys] = [corners.map(({ lon }) => xOf(lon)), corners.map(({ lat }) => yOf(lat))];
+  const [right, bottom] = [Math.max(...xs), Math.max(...ys)];
+  return bottom - Math.min(...ys) > right - Math.min(...xs)
+    ? [right + NAME_GAP_PX + pen.measureText(airport.shortName).width / 2, yOf(airport.lat)]
+    : [xOf(airport.lon), bottom + NAME_GAP_PX];
 }
 
 function paintBuiltUpArea({ pen, colors, pxPerKm, xOf, yOf }: Chart, { lat, lon }: LatLon, radiusKm: number) {
@@ -71,7 +71,9 @@ function paintRunways({ pen, colors, pxPerKm, xOf, yOf }: Chart, airports: Airpo
     pen.lineCap = cap;
     pen.stroke();
   };
+  pen.globalCompositeOperation = 'destination-over';
   stroke(colors.land, AIRPORT_LAND_KM, 'round');
+  pen.globalCompositeOperation = 'source-over';
   stroke(colors.apron, APRON_KM, 'round');
   stroke(colors.runway, RUNWAY_KM, 'butt');
 }
@@ -79,7 +81,7 @@ function paintRunways({ pen, colors, pxPerKm, xOf, yOf }: Chart, airports: Airpo
 /** Writes each name once, and leaves out any that would crowd an earlier one. */
 function labeller({ pen, colors }: Chart) {
   const placed: { text: string; x: number; y: number; halfWidth: number }[] = [];
-  pen.font = `11px ${FONT.semiBold}`;
+  pen.font = `11px ${FONT.medium}`;
   pen.textAlign = 'center';
   pen.textBaseline = 'middle';
   pen.lineJoin = 'round';

@@ -33,6 +33,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     flexShrink: 1,
     alignItems: 'center',
+    alignContent: 'center',
     columnGap: 8,
     rowGap: 2,
     minHeight: 21,

@@ -67,8 +67,8 @@ function Caption({ text }: { text: string }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  figure: { width: 100, gap: 3 },
-  picture: { height: 62, borderRadius: RADIUS.chip, backgroundColor: colors.well },
+  figure: { width: 104, gap: 3 },
+  picture: { height: 64, borderRadius: RADIUS.chip, backgroundColor: colors.well },
   centred: { alignItems: 'center', justifyContent: 'center' },
-  caption: { fontFamily: FONT.medium, lineHeight: 13, letterSpacing: 0, textAlign: 'center' },
+  caption: { fontFamily: FONT.medium, fontSize: 10, lineHeight: 13, letterSpacing: 0, textAlign: 'center' },
 }));

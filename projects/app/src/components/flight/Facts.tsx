@@ -25,7 +25,7 @@ export function Facts({ flight, event }: { flight: Flight; event: FlightEvent | 
             </Text>
           </View>
         )}
-        <Text variant="caption" tone="muted" numberOfLines={1}>
+        <Text variant="caption" tone="muted" numberOfLines={2}>
           {operatorAndType(flight)}
         </Text>
       </View>

@@ -27,7 +27,7 @@ export function FlightMap({ replay, room, sheetTop }: Props) {
   const { t } = useTranslation('flight');
   const { MapView } = useServices();
   const colors = useColors();
-  const { flight, track, chapters, event, playback, jumpTo } = replay;
+  const { flight, track, playback } = replay;
   const { reframe, ...camera } = useReplayCamera(replay, {
     ...room,
     coveredHeight: room.coveredHeight + LEGEND_ROOM,
@@ -52,7 +52,7 @@ export function FlightMap({ replay, room, sheetTop }: Props) {
         label={t('map')}
         interactive
         lines={lines}
-        pins={chapterPins(chapters, event?.id, colors, jumpTo)}
+        pins={chapterPins(replay, colors)}
         aircraft={aircraft}
         {...camera}
       />

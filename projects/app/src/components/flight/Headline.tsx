@@ -18,9 +18,8 @@ interface Props {
 
 /** The part of the sheet that never leaves the screen. */
 export function Headline({ flight, event, live }: Props) {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'flight']);
   const wording = useWording();
-  const { operator, typeName, typeCode } = flight.aircraft;
 
   return (
     <View style={styles.headline}>
@@ -34,7 +33,7 @@ export function Headline({ flight, event, live }: Props) {
       ) : (
         <View style={styles.topLine}>
           <Text variant="caption" tone="muted" style={styles.names}>
-            {routeLine(flight) ?? operator ?? typeName ?? typeCode}
+            {routeLine(flight) ?? t('flight:route.unknown')}
           </Text>
           {live ? <Badge tone="live" label={t('badge.live')} /> : <TimeAgo epochS={flight.lastSeen} />}
         </View>
@@ -47,7 +46,7 @@ export function Headline({ flight, event, live }: Props) {
 }
 
 const styles = StyleSheet.create({
-  headline: { gap: 1, paddingBottom: 6 },
+  headline: { gap: 1, paddingBottom: 8 },
   topLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

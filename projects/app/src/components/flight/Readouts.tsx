@@ -11,7 +11,9 @@ import { useColors } from '../../theme/useTheme';
 import { Text } from '../ui/Text';
 
 /** Between two reports, finer figures would claim more than a transponder sends. */
-const RATE_STEP_FPM = 10;
+const STEP = { altFt: 25, vsFpm: 10 };
+
+const roundTo = (step: number, value: number) => Math.round(value / step) * step;
 
 /** The figures at the playhead. Their labels are also the graph's key. */
 export function Readouts({ track, playback }: { track: TrackPoint[]; playback: Playback }) {
@@ -21,7 +23,7 @@ export function Readouts({ track, playback }: { track: TrackPoint[]; playback: P
   const { altFt, gsKt, vsFpm, onGround } = momentAt(track, usePlayheadS(playback));
 
   function signedRate(fpm: number): string {
-    const size = Math.round(Math.abs(fpm) / RATE_STEP_FPM) * RATE_STEP_FPM;
+    const size = roundTo(STEP.vsFpm, Math.abs(fpm));
     const rate = wording.verticalRate(size);
     return size === 0 ? rate : t(fpm > 0 ? 'readout.climbing' : 'readout.descending', { rate });
   }
@@ -31,7 +33,13 @@ export function Readouts({ track, playback }: { track: TrackPoint[]; playback: P
       <Readout
         testID="readout-altitude"
         label={t('readout.altitude')}
-        value={onGround ? t('readout.onGround') : altFt === null ? null : wording.altitude(altFt)}
+        value={
+          onGround
+            ? t('readout.onGround')
+            : altFt === null
+              ? null
+              : wording.altitude(roundTo(STEP.altFt, altFt))
+        }
         keyColor={altitudeColor(colors, onGround ? (altFt ?? 0) : altFt)}
         shape="area"
       />

@@ -10,6 +10,7 @@ export const flight = {
     roundTrip: '{{origin}} and back',
     origin: 'From {{origin}}',
     destination: 'To {{destination}}',
+    unknown: 'Departure not seen',
   },
   ordinary: {
     title: 'No unusual event',
