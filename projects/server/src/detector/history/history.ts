@@ -1,4 +1,4 @@
-import { DAY_S, MINUTE_S } from '@oddtrack/shared';
+import { DAY_S, HOUR_S, MINUTE_S } from '@oddtrack/shared';
 
 export const HISTORY_S = 30 * DAY_S;
 const RADIX = 36;
@@ -13,6 +13,7 @@ export interface Entry {
 export type SavedLogs = [key: string, log: string][];
 
 const toMinute = (t: number) => Math.floor(t / MINUTE_S) * MINUTE_S;
+const oldestOf = (log: string) => parseInt(log.slice(log.lastIndexOf(' ')), RADIX) * MINUTE_S;
 const changedAtOf = (log: string) => parseInt(log, RADIX);
 
 /** The world has millions of entries, so a log is one string: when it changed, then `minute:value`, newest first. */
@@ -33,10 +34,15 @@ export class History {
   private readonly logs = new Map<string, string>();
   private nowS = 0;
 
-  /** Forgets idle keys once a day. */
+  /** Forgets what has expired, once an hour. */
   advanceTo(nowS: number): void {
-    if (Math.floor(nowS / DAY_S) > Math.floor(this.nowS / DAY_S)) {
-      for (const [key, log] of this.logs) if (changedAtOf(log) < nowS - HISTORY_S) this.logs.delete(key);
+    if (Math.floor(nowS / HOUR_S) > Math.floor(this.nowS / HOUR_S)) {
+      for (const [key, log] of this.logs) {
+        if (oldestOf(log) >= nowS - HISTORY_S) continue;
+        const kept = unpack(log).filter(({ t }) => t >= nowS - HISTORY_S);
+        if (kept.length > 0) this.logs.set(key, pack(changedAtOf(log), kept));
+        else this.logs.delete(key);
+      }
     }
     this.nowS = nowS;
   }
@@ -59,15 +65,13 @@ export class History {
     if (known) known.value = value;
     else if (entries.filter((entry) => entry.t > t).length >= keep) return;
     else entries.push({ t: toMinute(t), value });
-    const kept = entries.filter((entry) => entry.t >= toMinute(t) - HISTORY_S).sort((a, b) => b.t - a.t);
-    this.logs.set(key, pack(this.nowS, kept.slice(0, keep)));
+    this.logs.set(key, pack(this.nowS, entries.sort((a, b) => b.t - a.t).slice(0, keep)));
   }
 
   save(belongs: (key: string, changedAt: number) => boolean): SavedLogs {
     const saved: SavedLogs = [];
     for (const [key, log] of this.logs) {
-      const changedAt = changedAtOf(log);
-      if (changedAt >= this.nowS - HISTORY_S && belongs(key, changedAt)) saved.push([key, log]);
+      if (belongs(key, changedAtOf(log))) saved.push([key, log]);
     }
     return saved;
   }

@@ -17,6 +17,7 @@ const ARRIVING_S = 2 * MINUTE_S;
 
 /** Flying on makes good this share of the aircraft's speed, even with a dog-leg and a change of wind. */
 const MIN_SHARE_OF_SPEED = 0.7;
+const CRUISE_KT = 450;
 const MAX_OFF_COURSE_DEG = 75;
 
 export function vanishingOf(leg: Leg, live: LiveTrack): Vanishing {
@@ -57,10 +58,15 @@ export function hasFlownOn(leg: Leg, vanished: Vanishing, fix: Fix): boolean {
   if (madeGoodKt > MAX_SPEED_KT || isClimbingOut(leg, fix)) return false;
   if (silentS <= NO_TIME_TO_LAND_S && !leg.profile.isLight && !vanished.arriving) return true;
 
-  const slowerKt = Math.min(vanished.speedKt ?? MAX_SPEED_KT, fix.gsKt ?? MAX_SPEED_KT);
-  if (madeGoodKt < MIN_SHARE_OF_SPEED * slowerKt) return false;
+  const slowerKt = Math.min(vanished.speedKt ?? CRUISE_KT, fix.gsKt ?? CRUISE_KT, CRUISE_KT);
+  return madeGoodKt >= MIN_SHARE_OF_SPEED * slowerKt && liesAhead(leg, vanished, fix);
+}
+
+function liesAhead(leg: Leg, vanished: Vanishing, fix: Fix): boolean {
   // Near an airport a course is a vector, and tells nothing of where the flight is bound.
-  const keepsTo = (courseDeg: number | null, altFt: number | null, routeDeg: number) =>
-    courseDeg === null || isLow(altFt) || Math.abs(wrapDeg(courseDeg - routeDeg)) <= MAX_OFF_COURSE_DEG;
-  return keepsTo(vanished.courseDeg, leg.lastAltFt, bearingDeg(vanished, fix));
+  if (vanished.courseDeg === null || isLow(leg.lastAltFt)) return true;
+  // The last positions are the worst received, so the way that the whole leg has come counts too.
+  return [vanished.courseDeg, bearingDeg(vanished, leg.start) + 180].some(
+    (courseDeg) => Math.abs(wrapDeg(courseDeg - bearingDeg(vanished, fix))) <= MAX_OFF_COURSE_DEG,
+  );
 }

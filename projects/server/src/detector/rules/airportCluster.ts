@@ -1,6 +1,6 @@
 /**
  * Airport cluster: three distinct aircraft hold or go around at one airport within 30 min, counting only events
- * that are not routine. One event for the episode, which grows until 30 min pass with nothing new.
+ * that are not routine. One event for the episode, which grows until 30 min pass with nobody holding or going around.
  */
 import { DAY_S, eventIdOf, THRESHOLDS, type Facts } from '@oddtrack/shared';
 import type { Finding } from '../events/finding';
@@ -48,7 +48,7 @@ export function episodesAmong(members: Member[]): Member[][] {
   for (const member of members.toSorted((a, b) => a.t - b.t || (a.eventId < b.eventId ? -1 : 1))) {
     const sinceS = (earlier = member) => member.t - earlier.t;
     if (run !== episodes.at(-1)) run = run.filter((earlier) => sinceS(earlier) <= windowS);
-    else if (sinceS(run.at(-1)) > windowS || sinceS(run[0]) > MAX_EPISODE_S) run = [];
+    else if (run.every(({ endT }) => member.t - endT > windowS) || sinceS(run[0]) > MAX_EPISODE_S) run = [];
     run.push(member);
     if (run !== episodes.at(-1) && aircraftCountOf(run) >= minAircraft) episodes.push(run);
   }

@@ -7,7 +7,7 @@ import type { Ledger } from '../events/ledger';
 import { pinOf, type Pin } from '../legs/leg';
 import { ABOVE_ALL_AIRFIELDS_FT } from '../track/airfields';
 import type { Sample } from '../track/sample';
-import { toTenths } from '../track/units';
+import { floorToHundreds, toTenths } from '../track/units';
 import { PROVISIONAL_SHARE, type Rule } from './rule';
 
 const { maxHeightFt, maxThresholdKm, minClimbFt } = THRESHOLDS.go_around;
@@ -21,6 +21,9 @@ const TOPPED_OUT_S = 30;
 const MIN_CLIMB_STEPS = 3;
 /** Parallel runways can lie closer than twice this, so one is named only from its very centre line. */
 const ON_CENTRE_LINE_KM = 0.15;
+
+/** No height is known more closely than this, and one that reads below the runway is told as one step above. */
+const HEIGHT_STEP_FT = 50;
 
 /** The lowest point of an approach, and the climb since. */
 interface Low extends Omit<Facts<'go_around'>, 'climbFt'> {
@@ -96,9 +99,9 @@ function followClimb(low: Low, sample: Sample, altFt: number, ledger: Ledger): v
     windowEnd: sample.t,
     airport: { icao: low.airportIcao, certainty: 'sure' },
     facts: {
-      lowestHeightFt: Math.max(0, low.lowestHeightFt),
+      lowestHeightFt: Math.max(1, Math.floor(low.lowestHeightFt / HEIGHT_STEP_FT)) * HEIGHT_STEP_FT,
       thresholdKm: toTenths(low.thresholdKm),
-      climbFt,
+      climbFt: floorToHundreds(climbFt),
       runway: low.runway,
     },
   });

@@ -9,7 +9,7 @@ import { findingsOf, type Ledger } from '../events/ledger';
 import { airportOf, pinOf, type Leg, type Pin } from '../legs/leg';
 import { circleAround, closesLoop, markTurns, type Mark } from '../track/loops';
 import { isAtRunway, type Sample } from '../track/sample';
-import { toTenths } from '../track/units';
+import { HALF_FLIGHT_LEVEL_FT, toHundreds, toTenths } from '../track/units';
 import { airportAwaited, wasHoldingFor } from './holdAirport';
 import { PROVISIONAL_SHARE, type Rule } from './rule';
 
@@ -88,7 +88,7 @@ function extend(stay: Stay, marks: Mark[], sample: Sample, altFt: number, ledger
       turnedDeg,
       durationS: sample.t - pin.t,
       radiusKm: toTenths(stay.radiusKm),
-      altFt: Math.round(stay.altSumFt / stay.altCount),
+      altFt: toHundreds(stay.altSumFt / stay.altCount),
     },
     ...window,
   });
@@ -98,9 +98,15 @@ export const hold: Rule<Circling> = {
   id: 'hold',
   onSample(state, sample, ledger) {
     const altFt = sample.altFt ?? ledger.leg.lastAltFt;
-    if (altFt === null || altFt >= maxAltFt || isAtRunway(sample) || ledger.leg.profile.canLinger)
+    if (
+      altFt === null ||
+      altFt >= maxAltFt - HALF_FLIGHT_LEVEL_FT ||
+      isAtRunway(sample) ||
+      ledger.leg.profile.canLinger
+    )
       return null;
-    if (!sample.reliable) return state;
+    // Turns made of scattered positions must not add up between the bad patches.
+    if (!sample.reliable) return state?.stay ? state : null;
     const marks = markTurns(state?.marks ?? null, sample, altFt, 2 * maxRadiusKm);
     if (!marks) return null;
 
@@ -116,7 +122,8 @@ export const hold: Rule<Circling> = {
   onLanding(_state, landing, ledger) {
     const landed = airportOf(landing.airportIcao);
     for (const finding of findingsOf(ledger.leg, 'hold')) {
-      if (!landed || finding.state !== 'confirmed' || !wasHoldingFor(landed, finding)) continue;
+      if (!landed || finding.state !== 'confirmed' || !wasHoldingFor(landed, finding, ledger.leg.profile))
+        continue;
       ledger.revise(finding, { airport: { icao: landed.icao, certainty: 'sure' } });
     }
   },

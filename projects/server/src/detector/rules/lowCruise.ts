@@ -7,7 +7,7 @@ import { findingOf, type Ledger } from '../events/ledger';
 import { expectedDestination } from '../history/routes';
 import { airportOf, pinOf, type Pin } from '../legs/leg';
 import type { Sample } from '../track/sample';
-import { HALF_FLIGHT_LEVEL_FT } from '../track/units';
+import { HALF_FLIGHT_LEVEL_FT, toHundreds } from '../track/units';
 import { PROVISIONAL_SHARE, type Rule } from './rule';
 
 const { minLevelS, maxAltFt, minSectorKm } = THRESHOLDS.low_cruise;
@@ -38,7 +38,7 @@ function followLevel(cruise: Cruise, sample: Sample): void {
   const { levelS } = sample;
   if (!cruise.underWay || levelS < PROVISIONAL_SHARE * minLevelS || levelS <= (cruise.longest?.levelS ?? 0))
     return;
-  cruise.longest = { pin, endT: sample.t, altFt: Math.round(sample.levelFt), levelS };
+  cruise.longest = { pin, endT: sample.t, altFt: toHundreds(sample.levelFt), levelS };
 }
 
 function report(cruise: Cruise, destination: LatLon | undefined, ledger: Ledger): void {

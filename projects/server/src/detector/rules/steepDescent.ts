@@ -11,7 +11,7 @@ import { hasEmergencyCode } from '../events/routine';
 import { expectedDestination } from '../history/routes';
 import { pinOf } from '../legs/leg';
 import type { Sample } from '../track/sample';
-import { feetClimbed, fpmOver } from '../track/units';
+import { feetClimbed, floorToHundreds, fpmOver, toHundreds } from '../track/units';
 import { PROVISIONAL_SHARE, type Rule } from './rule';
 
 const { minStartFt, minLossFt, maxDurationS, minAverageFpm } = THRESHOLDS.steep_descent;
@@ -56,9 +56,9 @@ function steepStretches(altitudesFt: number[], altFt: number): Stretch[] {
   const stretches: Stretch[] = [];
   let durationS = altitudesFt.length * TICK_S;
   for (const fromFt of altitudesFt) {
-    const lossFt = fromFt - altFt;
+    const lossFt = floorToHundreds(fromFt - altFt);
     const isSteep = lossFt >= PROVISIONAL_SHARE * minLossFt && fpmOver(lossFt, durationS) >= minAverageFpm;
-    if (isSteep && fromFt >= minStartFt) stretches.push({ fromFt, lossFt, durationS });
+    if (isSteep && fromFt >= minStartFt) stretches.push({ fromFt: toHundreds(fromFt), lossFt, durationS });
     durationS -= TICK_S;
   }
   return stretches;

@@ -6,6 +6,7 @@ import { MINUTE_S, THRESHOLDS, TICK_S } from '@oddtrack/shared';
 import { findingOf, type Ledger } from '../events/ledger';
 import { pinOf, type Pin } from '../legs/leg';
 import { isTurning, type Sample } from '../track/sample';
+import { HALF_FLIGHT_LEVEL_FT, toHundreds } from '../track/units';
 import { PROVISIONAL_SHARE, type Rule } from './rule';
 
 const { minTurnDeg, minAltFt, minHeldS } = THRESHOLDS.turn_back;
@@ -63,7 +64,7 @@ function beginReversal(courses: Courses, sample: Sample, altFt: number): void {
   if (sample.t - courses.steadyAt > MAX_TURN_S || !isOpposite(sample.turnedDeg - courses.steadyDeg)) return;
   courses.reversal = {
     pin: pinOf(sample),
-    altFt,
+    altFt: toHundreds(altFt),
     beganAt: courses.steadyAt,
     fromDeg: courses.steadyDeg,
     toDeg: sample.turnedDeg,
@@ -120,7 +121,7 @@ export const turnBack: Rule<Courses> = {
 
     const kept = keepsCourse(courses, sample);
     if (reversal) followNewCourse(reversal, kept, sample, ledger);
-    if (altFt === null || altFt <= minAltFt) return courses;
+    if (altFt === null || altFt < minAltFt + HALF_FLIGHT_LEVEL_FT) return courses;
     if (reversal) noticeSecondReversal(reversal, sample, ledger);
     beginReversal(courses, sample, altFt);
     return courses;

@@ -8,6 +8,8 @@ const NOISE_FT = 200;
 const RATE_CHANGE_FPM = 2_000;
 /** The steepest sudden climb or dive that is believed from two readings alone. */
 const MAX_SUDDEN_FPM = 12_000;
+/** Its second step is within this factor of its first. */
+const SAME_PACE_FACTOR = 2.5;
 /** Rejected readings that agree with each other win after this long, or once they outlast the accepted ones. */
 const TAKEOVER_S = 2 * MINUTE_S;
 /** Almost nothing flies this high and many garbled readings do, so they must hold out for longer. */
@@ -74,7 +76,7 @@ function isStale(filter: AltitudeFilter, { t, vsFpm }: Report, altFt: number): b
 function keepsGoing(filter: Reading, rival: Reading, t: number, altFt: number): boolean {
   const firstFpm = fpmOver(rival.altFt - filter.altFt, rival.t - filter.t);
   const ratio = fpmOver(altFt - rival.altFt, t - rival.t) / firstFpm;
-  return Math.abs(firstFpm) <= MAX_SUDDEN_FPM && ratio >= 1 / 2 && ratio <= 2;
+  return Math.abs(firstFpm) <= MAX_SUDDEN_FPM && ratio >= 1 / SAME_PACE_FACTOR && ratio <= SAME_PACE_FACTOR;
 }
 
 function hasOutlasted(rival: Reading, filter: Reading): boolean {
@@ -98,7 +100,7 @@ export function judgeAltitude(filter: AltitudeFilter, report: Report, altFt: num
   const fits = follows(filter, report, altFt);
   if (rival && keepsGoing(filter, rival, t, altFt)) {
     advance(filter, rival.t, rival.altFt);
-  } else if (rival && follows(rival, report, altFt) && surpriseFt(filter, report, altFt) > NOISE_FT) {
+  } else if (rival && follows(rival, report, altFt) && surpriseFt(filter, report, altFt) > 2 * NOISE_FT) {
     advance(rival, t, altFt);
     if (!fits && !hasOutlasted(rival, filter)) return 'rejected';
     Object.assign(filter, rival, { since: t, rival: null });

@@ -3,7 +3,7 @@ import type { Profile } from '../profile';
 import type { Report } from '../report';
 import { checkedRateFpm, judgeAltitude, startAltitudeFilter, type AltitudeFilter } from './altitudes';
 import type { Fix } from './fix';
-import { isGroundFlagCredible, isOnGroundUnflagged } from './ground';
+import { isGroundFlagCredible, isOnGroundUnflagged, isTooSlowToBeUpThere } from './ground';
 import {
   checkedSpeedKt,
   checkedTrackDeg,
@@ -25,7 +25,10 @@ const TRACK_ALIVE_S = 45;
 const CRUISE_HEIGHT_FT = 20_000;
 /** Spoofing comes and goes, and its gentler drifts pass every test, so trust returns slowly. */
 const DISTRUST_AFTER_SPOOFING_S = 5 * MINUTE_S;
-/** One corner that cannot be flown is a glitch. A second within this time is a zigzag. */
+/** One badly timed position can look like creeping, and spoofing that goes on renews the distrust. */
+const DISTRUST_AFTER_CREEPING_S = 30;
+/** One stray position makes two corners that cannot be flown. A third, this soon after, is a zigzag. */
+const ZIGZAG_CORNERS = 3;
 const ZIGZAG_S = 90;
 /** Fewer rejected positions in a row are a glitch, not spoofing. */
 const SPOOFING_REPORTS = 3;
@@ -45,6 +48,7 @@ export interface Cleaner {
   motion: Motion;
   altitude: AltitudeFilter | null;
   rejectedInRow: number;
+  corners: number;
   corneredAt: number;
   distrustUntil: number;
   qnhCorrectionFt: number;
@@ -63,6 +67,7 @@ export function startCleaner(report: Report & LatLon): Cleaner {
     motion: startMotion(),
     altitude: null,
     rejectedInRow: 0,
+    corners: 0,
     corneredAt: 0,
     distrustUntil: 0,
     qnhCorrectionFt: 0,
@@ -131,7 +136,8 @@ function cleanMotion(cleaner: Cleaner, report: Report, silentS: number, fix: Fix
   fix.lon = position.lon;
   const turnedBeforeDeg = motion.turnedDeg;
   if (fix.position === 'good' && !followMotion(motion, fix, silentS, isCoarse(report))) {
-    if (fix.t - cleaner.corneredAt <= ZIGZAG_S) distrust(cleaner, fix.t + ZIGZAG_S);
+    cleaner.corners = fix.t - cleaner.corneredAt <= ZIGZAG_S ? cleaner.corners + 1 : 1;
+    if (cleaner.corners >= ZIGZAG_CORNERS) distrust(cleaner, fix.t + ZIGZAG_S);
     cleaner.corneredAt = Math.floor(fix.t);
   }
   fix.reliable = fix.position === 'good' && !report.gpsLost && fix.t >= cleaner.distrustUntil;
@@ -139,7 +145,8 @@ function cleanMotion(cleaner: Cleaner, report: Report, silentS: number, fix: Fix
   fix.mlat = report.positionSource === 'mlat';
   fix.gsKt = checkedSpeedKt(motion, fix.position === 'rejected' ? null : report.gsKt);
   fix.trackDeg = checkedTrackDeg(motion, report.trackDeg);
-  fix.speedProven = fix.reliable && proveSpeed(motion, fix.gsKt, silentS, motion.turnedDeg - turnedBeforeDeg);
+  fix.speedProven =
+    fix.reliable && proveSpeed(motion, report.gsKt, silentS, motion.turnedDeg - turnedBeforeDeg);
   fix.turnedDeg = motion.turnedDeg;
 }
 
@@ -170,6 +177,10 @@ function cleanGround(cleaner: Cleaner, report: Report, profile: Profile, silentS
       : isOnGroundUnflagged(fix, wasOnGround, profile);
   }
   fix.onGround = cleaner.onGround;
+  if (isTooSlowToBeUpThere(fix, profile)) {
+    distrust(cleaner, fix.t + DISTRUST_AFTER_CREEPING_S);
+    fix.reliable = false;
+  }
   if (!fix.onGround) return;
   fix.altFt = fix.vsFpm = null;
   if (report.onGround) cleaner.altitude = null;

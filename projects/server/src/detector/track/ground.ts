@@ -17,6 +17,8 @@ const ON_RUNWAY_KM = 0.3;
 const MIN_JET_KT = 60;
 const MIN_PROPELLER_KT = 25;
 const MIN_MOVING_KT = 4;
+/** Even the smallest jet, on final into a gale, makes good more than this. */
+const MIN_ALOFT_JET_KT = 70;
 const LIFT_OFF_FPM = 250;
 
 function minFlyingKt({ isJet, canLinger }: Profile): number {
@@ -46,13 +48,21 @@ export function isOnGroundUnflagged(fix: Fix, wasOnGround: boolean, profile: Pro
   const climbing = (fix.vsFpm ?? 0) >= LIFT_OFF_FPM;
   const airfield = airfieldAt(fix);
   if (!airfield) return wasOnGround && tooSlow;
-  if (tooSlow && profile.isJet) return true;
+  if (tooSlow && wasOnGround && !profile.canLinger) return true;
   const heightFt = fix.altFt === null ? 0 : fix.altFt + fix.qnhCorrectionFt - airfield.airport.elevationFt;
   // A hover looks like standing, so a helicopter lands only by its flag or by falling silent.
   if (tooSlow) return heightFt < PRESSURE_ERROR_FT && (wasOnGround || !profile.canLinger);
   return (
     !climbing && (heightFt < PRESSURE_ERROR_FT || fix.vsFpm === null || airfield.runwayKm <= ON_RUNWAY_KM)
   );
+}
+
+/** A jet that creeps along while it is off the ground has spoofed positions. */
+export function isTooSlowToBeUpThere(fix: Fix, { isFast }: Profile): boolean {
+  if (!isFast || fix.onGround || fix.altFt === null || fix.gsKt === null || fix.gsKt >= MIN_ALOFT_JET_KT)
+    return false;
+  const airport = airfieldAt(fix)?.airport;
+  return !airport || fix.altFt + fix.qnhCorrectionFt - airport.elevationFt > PRESSURE_ERROR_FT;
 }
 
 /** Enough to begin a leg: a transponder that stands still, short of the stratosphere, is parked or on a mast. */

@@ -13,8 +13,11 @@ const GLIDE_FT_PER_KM = 172;
 /** Being this far off the glide path counts as much as being at the funnel's edge. */
 const OFF_GLIDE_FT = 2_000;
 /** A jet uses no shorter runway. */
-const MIN_JET_RUNWAY_KM = 1;
+const MIN_JET_RUNWAY_KM = 1.2;
+/** No departure is higher than this for the distance it has come, even on a day of low pressure. */
+const CLIMB_OUT = { atThresholdFt: 500, ftPerKm: 650 };
 const TYPICAL_RUNWAY_KM = 2;
+const TYPICAL_STRIP_KM = 1;
 
 export interface LineUp {
   airport: Airport;
@@ -31,8 +34,10 @@ interface Flying extends LatLon {
 }
 
 function standInRunway(airport: Airport, headingDeg: number): Runway {
-  const { lat, lon } = travel(airport, headingDeg, -TYPICAL_RUNWAY_KM / 2);
-  return { ident: null, lat, lon, headingDeg, elevationFt: airport.elevationFt, lengthKm: TYPICAL_RUNWAY_KM };
+  const lengthKm =
+    airport.size === 'small' && !airport.hasScheduledService ? TYPICAL_STRIP_KM : TYPICAL_RUNWAY_KM;
+  const { lat, lon } = travel(airport, headingDeg, -lengthKm / 2);
+  return { ident: null, lat, lon, headingDeg, elevationFt: airport.elevationFt, lengthKm };
 }
 
 /** The runway whose line the aircraft follows best, on its way in or out. */
@@ -56,6 +61,7 @@ export function findLineUp(point: Flying, way: 'in' | 'out', isJet: boolean): Li
       if (outKm > MAX_OUT_KM || asideKm > funnelKm) continue;
 
       const heightFt = aboveSeaFt - runway.elevationFt;
+      if (way === 'out' && heightFt > CLIMB_OUT.atThresholdFt + CLIMB_OUT.ftPerKm * alongKm) continue;
       const offPath = way === 'in' ? Math.abs(heightFt - GLIDE_FT_PER_KM * outKm) / OFF_GLIDE_FT : 0;
       const misfit = asideKm / funnelKm + offCourseDeg / MAX_OFF_COURSE_DEG + outKm / MAX_OUT_KM + offPath;
       if (misfit >= bestMisfit) continue;

@@ -13,9 +13,7 @@ const BRISK_TURN_DEG_PER_S = 6;
 /** Nearer to a full reversal, left cannot be told from right. */
 const MAX_BEND_DEG = 160;
 /** Slower craft really can turn on the spot. */
-const NIMBLE_KT = 70;
-/** A course that no chord has agreed with for this long was itself the mistake. */
-const COURSE_LIFE_S = 30;
+const NIMBLE_KT = 40;
 
 /** How far a reported value may lie from the measured one, which lags behind it. */
 const SPEED_AGREES_KT = 30;
@@ -39,7 +37,7 @@ export interface Motion {
   /** The last speed that was reached in a way that can be flown. */
   attainedKt: number;
   courseDeg: number | null;
-  courseAt: number;
+  cornered: boolean;
   turnedDeg: number;
 }
 
@@ -52,7 +50,7 @@ export function startMotion(): Motion {
     averageKt: null,
     attainedKt: MAX_SPEED_KT,
     courseDeg: null,
-    courseAt: 0,
+    cornered: false,
     turnedDeg: 0,
   };
 }
@@ -84,14 +82,16 @@ function followCourse(motion: Motion, fix: Fix, elapsedS: number): boolean {
   const chordDeg = bearingDeg(motion, fix);
   const bendDeg = wrapDeg(chordDeg - (motion.courseDeg ?? chordDeg));
   if (Math.abs(bendDeg) > Math.min(MAX_BEND_DEG, BEND_DEG + BRISK_TURN_DEG_PER_S * elapsedS)) {
-    if (fix.t - motion.courseAt > COURSE_LIFE_S) motion.courseDeg = null;
+    // When two chords running disagree with the course, the course was the mistake.
+    if (motion.cornered) motion.courseDeg = null;
+    motion.cornered = true;
     return false;
   }
   // Meridians converge, so a straight line changes its course: by 180° across a pole. That is no turn.
   const convergenceDeg = wrapDeg(fix.lon - motion.lon) * Math.sin(fix.lat * RAD_PER_DEG);
   motion.turnedDeg += bendDeg;
   motion.courseDeg = wrapDeg(chordDeg + convergenceDeg - 180) + 180;
-  motion.courseAt = fix.t;
+  motion.cornered = false;
   return true;
 }
 
@@ -115,10 +115,11 @@ export function checkedTrackDeg({ courseDeg }: Motion, reportedDeg: number | nul
 /** Whether a speed is certain. After an impossible surge none is, until the speed has come down again. */
 export function proveSpeed(
   motion: Motion,
-  speedKt: number | null,
+  reportedKt: number | null,
   elapsedS: number,
   turnDeg: number,
 ): boolean {
+  const speedKt = reportedKt ?? motion.chordKt;
   if (speedKt === null) return false;
   const gainKt = GAIN_KT_PER_S * Math.min(elapsedS, TRACK_GAP_S) + GAIN_KT_PER_DEG * Math.abs(turnDeg);
   const reachableKt = Math.max(CRUISE_KT, motion.attainedKt) + gainKt;

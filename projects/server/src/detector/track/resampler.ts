@@ -30,8 +30,8 @@ function isWorthWaitingOut(last: Fix, fix: Fix): boolean {
 /** Fills `sample` with the next one due up to this fix. Call it with the same fix until it returns false. */
 export function nextSample(resampler: Resampler, fix: Fix, sample: Sample): boolean {
   const { last, trend } = resampler;
+  if (fix.altJumped && fix.t !== last.t) trend.altFt = last.altFt = null;
   if (fix.t <= last.t || isWorthWaitingOut(last, fix)) return false;
-  if (fix.altJumped) trend.altFt = null;
 
   sample.afterGap = fix.t - last.t > TRACK_GAP_S;
   sample.t = sample.afterGap ? Math.floor(fix.t) : resampler.sampledAt + TICK_S;
@@ -61,7 +61,7 @@ function interpolate(from: Fix, to: Fix, share: number, sample: Sample): void {
   sample.located = to.position === 'good' && (continuous || to.t - sample.t < TICK_S);
   sample.reliable = from.reliable && to.reliable;
   sample.speedProven = from.speedProven && to.speedProven;
-  sample.altFt = between(to.altJumped ? null : from.altFt, to.altFt, share);
+  sample.altFt = between(from.altFt, to.altFt, share);
   sample.vsFpm = between(from.vsFpm, to.vsFpm, share);
   sample.gsKt = between(from.gsKt, to.gsKt, share);
   sample.qnhCorrectionFt = to.qnhCorrectionFt;
