@@ -8,7 +8,7 @@ import type { DevServerInfo } from './devServerInfo';
 /** A tab hanging from the top edge, so that no screenshot passes simulated flights off as real. */
 export function DataLabel({ info }: { info: DevServerInfo }) {
   const styles = useStyles();
-  const label = useSyncExternalStore(info.subscribe, info.dataLabel);
+  const label = useSyncExternalStore(info.dataLabel.subscribe, info.dataLabel.get);
   if (label === null) return null;
   return (
     <View style={styles.tab}>

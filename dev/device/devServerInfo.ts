@@ -1,35 +1,20 @@
-const POLL_MS = 2_000;
+import { callDevServer, keepPolling } from './devServerCall';
+import { watched } from './watched';
 
-interface Info {
-  nowS: number;
-  dataLabel: string | null;
-}
+const POLL_MS = 2_000;
 
 /** Follows the dev server's clock, which the dev controls can move, and what it says its data is. */
 export function followDevServer(devServerUrl: string) {
-  const listeners = new Set<() => void>();
+  const dataLabel = watched<string | null>(null);
   let clockOffsetS = 0;
-  let dataLabel: string | null = null;
 
-  async function poll(): Promise<void> {
-    const info = (await (await fetch(`${devServerUrl}/info`)).json()) as Info;
+  keepPolling(async () => {
+    const info = await callDevServer<{ nowS: number; dataLabel: string | null }>(`${devServerUrl}/info`);
     clockOffsetS = info.nowS - Date.now() / 1000;
-    dataLabel = info.dataLabel;
-    for (const listener of listeners) listener();
-  }
-  // Offline, the last answer stands.
-  const pollQuietly = () => void poll().catch(() => {});
-  pollQuietly();
-  setInterval(pollQuietly, POLL_MS);
+    dataLabel.set(info.dataLabel);
+  }, POLL_MS);
 
-  return {
-    nowS: () => Math.floor(Date.now() / 1000 + clockOffsetS),
-    dataLabel: () => dataLabel,
-    subscribe: (listener: () => void) => {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
-  };
+  return { dataLabel, nowS: () => Math.floor(Date.now() / 1000 + clockOffsetS) };
 }
 
 export type DevServerInfo = ReturnType<typeof followDevServer>;

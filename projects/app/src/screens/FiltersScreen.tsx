@@ -2,7 +2,7 @@ import { AIRCRAFT_CATEGORIES } from '@oddtrack/shared';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { EventTypeFilter } from '../components/filters/EventTypeFilter';
 import { LocationFilter } from '../components/filters/LocationFilter';
@@ -13,6 +13,7 @@ import { IconButton } from '../components/ui/IconButton';
 import { RowGroup } from '../components/ui/Row';
 import { Screen } from '../components/ui/Screen';
 import { Section } from '../components/ui/Section';
+import { SectionScroll } from '../components/ui/SectionScroll';
 import { SwitchRow } from '../components/ui/SwitchRow';
 import { useEventFilter } from '../hooks/useEventFilter';
 import { useWording } from '../hooks/useWording';
@@ -47,12 +48,7 @@ export function FiltersScreen({ navigation }: StackScreenProps<'Filters'>) {
         </>
       }
     >
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
-        automaticallyAdjustKeyboardInsets
-        contentContainerStyle={styles.sections}
-      >
+      <SectionScroll>
         <LocationFilter draft={draft} onChange={change} />
         <EventTypeFilter draft={draft} onChange={change} />
         <Section title={t('aircraft')} accessory={<SelectionCount count={categories.length} />}>
@@ -75,7 +71,7 @@ export function FiltersScreen({ navigation }: StackScreenProps<'Filters'>) {
             onChange={(includeRoutine) => change({ includeRoutine })}
           />
         </RowGroup>
-      </ScrollView>
+      </SectionScroll>
       <View style={styles.footer}>
         <Button label={t('apply')} onPress={apply} />
       </View>
@@ -84,7 +80,6 @@ export function FiltersScreen({ navigation }: StackScreenProps<'Filters'>) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  sections: { gap: 22, padding: GUTTER, paddingTop: 8 },
   footer: {
     paddingHorizontal: GUTTER,
     paddingVertical: 12,

@@ -1,12 +1,23 @@
-import { entitlementSchema, HOUR_S, type Entitlement, type Tier } from '@oddtrack/shared';
+import {
+  entitlementSchema,
+  HOUR_S,
+  receiptSchema,
+  type Entitlement,
+  type Receipt,
+  type Tier,
+} from '@oddtrack/shared';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { persisted } from './persisted';
 
 const TRUSTED_FOR_S = 72 * HOUR_S;
 
-const schema = z.object({ cached: entitlementSchema.nullable() });
-const initialState: z.infer<typeof schema> = { cached: null };
+const schema = z.object({
+  cached: entitlementSchema.nullable(),
+  /** Paid for, but not yet seen by the server. */
+  unsentReceipt: receiptSchema.nullable(),
+});
+const initialState: z.infer<typeof schema> = { cached: null, unsentReceipt: null };
 
 const slice = createSlice({
   name: 'entitlement',
@@ -15,10 +26,13 @@ const slice = createSlice({
     entitlementChecked(state, { payload }: PayloadAction<Entitlement>) {
       state.cached = payload;
     },
+    unsentReceiptChanged(state, { payload }: PayloadAction<Receipt | null>) {
+      state.unsentReceipt = payload;
+    },
   },
 });
 
-export const { entitlementChecked } = slice.actions;
+export const { entitlementChecked, unsentReceiptChanged } = slice.actions;
 export const entitlement = persisted(slice, { version: 1, schema });
 
 export function tierOf(cached: Entitlement | null, nowS: number): Tier {

@@ -15,6 +15,8 @@ const schema = z.object({
   alertEmergency: z.boolean(),
   alertMilitary: z.boolean(),
   alertHome: z.boolean(),
+  /** The server may hold alerts for this install, so it has to hear when they are switched off. */
+  alertsRegistered: z.boolean(),
 });
 export type Settings = z.infer<typeof schema>;
 
@@ -25,6 +27,7 @@ const initialState: Settings = {
   alertEmergency: false,
   alertMilitary: false,
   alertHome: false,
+  alertsRegistered: false,
 };
 
 const slice = createSlice({

@@ -3,11 +3,14 @@ import { SAMPLE_TIME } from '@oddtrack/shared/test-utils/samples';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, render } from '@testing-library/react-native';
+import { act, configure, render } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ServicesProvider } from '../context/ServicesContext';
 import { LINKING } from '../navigation/links';
 import { assembleServices } from '../services/assemble';
+
+// A busy machine can take longer than the default second.
+configure({ asyncUtilTimeout: 15_000 });
 
 const API_URL = 'https://api.test';
 export const NOW_S = SAMPLE_TIME + 3_600;

@@ -1,10 +1,8 @@
-import { MINUTE_S } from '@oddtrack/shared';
+import { ALERT_CHANNEL_ID, MINUTE_S } from '@oddtrack/shared';
 import type { BatchResponse, Message, Messaging, SendResponse } from 'firebase-admin/messaging';
 import * as logger from 'firebase-functions/logger';
 import type { PushMessage, PushOutcome, PushSender } from './pushSender';
 
-/** The app creates a channel of this name. */
-const ANDROID_CHANNEL_ID = 'alerts';
 /** How long a notification waits for a phone that is offline. */
 const TIME_TO_LIVE_S = 15 * MINUTE_S;
 
@@ -43,7 +41,7 @@ function messageOf({ token, eventId, title, body }: PushMessage): Message {
     android: {
       priority: 'high',
       ttl: TIME_TO_LIVE_S * 1000,
-      notification: { channelId: ANDROID_CHANNEL_ID, tag: eventId },
+      notification: { channelId: ALERT_CHANNEL_ID, tag: eventId },
     },
     apns: {
       headers: {

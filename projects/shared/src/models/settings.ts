@@ -16,3 +16,6 @@ export const deviceSettingsSchema = z.strictObject({
   pushToken: z.string().min(1).max(4096).nullable(),
 });
 export type DeviceSettings = z.infer<typeof deviceSettingsSchema>;
+
+/** The Android notification channel that the app creates and the server sends to. */
+export const ALERT_CHANNEL_ID = 'alerts';

@@ -1,4 +1,4 @@
-import { eventIdOf, flightIdOf, RULE_FAMILY } from '../index';
+import { eventIdOf, flightIdOf, RULE_FAMILY, type Flight, type FlightEvent, type RuleId } from '../index';
 import { englishWording } from '../wording/index';
 
 export const SAMPLE_TIME = 1_800_000_000;
@@ -33,7 +33,7 @@ const SAMPLE_FACTS = {
   rare_type: { priorLegs: 0 },
 };
 
-export function sampleFlight(overrides = {}) {
+export function sampleFlight(overrides: Partial<Flight> = {}): Flight {
   return {
     id: flightIdOf('406f78', SAMPLE_TIME - 1_800),
     icao24: '406f78',
@@ -61,7 +61,10 @@ export function sampleFlight(overrides = {}) {
   };
 }
 
-export function sampleEvent(ruleId, { facts, ...overrides } = {}) {
+export function sampleEvent(
+  ruleId: RuleId,
+  { facts, ...overrides }: Partial<Omit<FlightEvent, 'facts'>> & { facts?: object } = {},
+): FlightEvent {
   const flight = ruleId === 'airport_cluster' ? null : sampleFlight();
   const event = {
     id: eventIdOf(flight?.id ?? `EGLL-${SAMPLE_TIME}`, ruleId, 0),
@@ -84,7 +87,7 @@ export function sampleEvent(ruleId, { facts, ...overrides } = {}) {
     flight,
     otherRuleIds: [],
     ...overrides,
-  };
+  } as FlightEvent;
   const wording = englishWording();
   return { ...event, headline: wording.headline(event), contextLine: wording.contextLine(event) };
 }

@@ -43,22 +43,18 @@ export const EventCard = memo(function EventCard({ event, outdated = false, reas
       onPress={() => openEvent(event)}
       style={styles.card}
     >
-      <View style={styles.main}>
-        <FamilyIcon family={event.family} />
-        <View style={styles.words}>
-          <View style={styles.topLine}>
-            <EventBadges event={event} live={flight?.status === 'airborne' && !outdated} />
-            <TimeAgo epochS={event.confirmedAt ?? event.eventTime} />
-          </View>
-          <Text variant="headline">{wording.headline(event)}</Text>
-          <Text variant="caption" tone="muted">
-            {wording.contextLine(event)}
-          </Text>
-          <Text variant="caption" style={styles.identity}>
-            {flight ? identityLine(flight) : t('card.airportActivity', { icao: event.airportIcao })}
-          </Text>
+      <View style={styles.topLine}>
+        <FamilyIcon family={event.family} size={28} />
+        <View style={styles.fill}>
+          <EventBadges event={event} live={flight?.status === 'airborne' && !outdated} />
         </View>
+        <TimeAgo epochS={event.confirmedAt ?? event.eventTime} />
       </View>
+      <Text variant="headline">{keepUnitsWithFigures(wording.headline(event))}</Text>
+      <ContextLine text={wording.contextLine(event)} />
+      <Text variant="caption" style={styles.identity}>
+        {flight ? identityLine(flight) : t('card.airportActivity', { icao: event.airportIcao })}
+      </Text>
       {(reason || outcome || others) && (
         <View style={styles.story}>
           {reason && (
@@ -74,15 +70,33 @@ export const EventCard = memo(function EventCard({ event, outdated = false, reas
   );
 });
 
+function keepUnitsWithFigures(text: string): string {
+  return text.replace(/(\d) (?=(ft|m|kt|km|min|h|s)\b)/g, '$1\u00a0');
+}
+
+/** Wraps between its parts, so that "A330-300" is never split over two lines. */
+function ContextLine({ text }: { text: string }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.context}>
+      {text.match(/[^·]+(· )?/g)?.map((part, index) => (
+        <Text key={index} variant="caption" tone="muted">
+          {part}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
 function StoryLine({ icon: Icon, text, tone = 'muted' }: { icon: LucideIcon; text: string; tone?: Tone }) {
   const styles = useStyles();
   const colors = useColors();
   return (
-    <View style={styles.main}>
+    <View style={styles.storyLine}>
       <View style={styles.storyIcon}>
         <Icon size={15} color={colors[tone]} />
       </View>
-      <Text variant="caption" tone={tone} style={styles.words}>
+      <Text variant="caption" tone={tone} style={styles.fill}>
         {text}
       </Text>
     </View>
@@ -90,18 +104,12 @@ function StoryLine({ icon: Icon, text, tone = 'muted' }: { icon: LucideIcon; tex
 }
 
 const useStyles = themedStyles((colors) => ({
-  card: { flexGrow: 1, padding: 14, gap: 10 },
-  main: { flexDirection: 'row', gap: 12 },
-  words: { flex: 1, gap: 3 },
-  topLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: 8,
-    marginTop: -2,
-  },
+  card: { flexGrow: 1, gap: 3, paddingVertical: 13 },
+  topLine: { flexDirection: 'row', alignItems: 'center', gap: 8, marginBottom: 5 },
+  fill: { flex: 1 },
+  context: { flexDirection: 'row', flexWrap: 'wrap' },
   identity: { fontFamily: FONT.semiBold, letterSpacing: 0.2 },
-  story: { gap: 5, paddingTop: 10, marginBottom: -2, borderTopWidth: 1, borderTopColor: colors.border },
-  storyIcon: { width: 40, height: 18, alignItems: 'center', justifyContent: 'center' },
+  story: { gap: 5, marginTop: 7, paddingTop: 10, borderTopWidth: 1, borderTopColor: colors.border },
+  storyLine: { flexDirection: 'row', gap: 8 },
+  storyIcon: { height: 18, justifyContent: 'center' },
 }));

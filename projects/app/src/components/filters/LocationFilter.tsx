@@ -2,15 +2,13 @@ import { CONTINENTS, FILTER_RADII_KM } from '@oddtrack/shared';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 import { useWhereabouts } from '../../hooks/queries/useWhereabouts';
 import { useWording } from '../../hooks/useWording';
 import { toggled } from '../../lib/filterPrefs';
 import { problemWith, type LocationProblem } from '../../services/location';
 import { useStored } from '../../store';
 import { LOCATION_MODES, type FilterPrefs } from '../../store/filters';
-import { settingsChanged, type SavedAirport } from '../../store/settings';
-import { AirportPicker } from '../airport/AirportPicker';
+import { HomeAirportPicker } from '../settings/HomeAirportPicker';
 import { Banner } from '../ui/Banner';
 import { Chip, ChipGroup } from '../ui/Chip';
 import { Section } from '../ui/Section';
@@ -21,7 +19,6 @@ import type { DraftProps } from './draft';
 
 export function LocationFilter({ draft, onChange }: DraftProps) {
   const { t } = useTranslation('filters');
-  const dispatch = useDispatch();
   const wording = useWording();
   const homeAirport = useStored((state) => state.settings.homeAirport);
   const { ask } = useWhereabouts(false);
@@ -41,12 +38,6 @@ export function LocationFilter({ draft, onChange }: DraftProps) {
     if (!found || lastChosen.current !== 'near_me') return;
     setProblem(found);
     onChange({ locationMode: 'anywhere' });
-  }
-
-  function pickHome(airport: SavedAirport) {
-    dispatch(settingsChanged({ homeAirport: airport }));
-    onChange({ locationMode: 'home' });
-    setPickingHome(false);
   }
 
   return (
@@ -92,7 +83,10 @@ export function LocationFilter({ draft, onChange }: DraftProps) {
       )}
       {mode === 'countries' && <CountryChoice draft={draft} onChange={onChange} />}
       {pickingHome && (
-        <AirportPicker title={t('location.home')} onPick={pickHome} onClose={() => setPickingHome(false)} />
+        <HomeAirportPicker
+          onPicked={() => onChange({ locationMode: 'home' })}
+          onClose={() => setPickingHome(false)}
+        />
       )}
     </Section>
   );

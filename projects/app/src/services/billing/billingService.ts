@@ -1,42 +1,61 @@
 import { PLANS, type Entitlement, type Receipt } from '@oddtrack/shared';
 import type { AppStore } from '../../store';
-import { entitlementChecked } from '../../store/entitlement';
+import { entitlementChecked, unsentReceiptChanged } from '../../store/entitlement';
+import { isFinalRefusal } from '../api/queryClient';
 import type { Transport } from '../api/transport';
-import type { BillingService, StorePort } from './types';
+import type { BillingOutcome, BillingService, StorePort } from './types';
 
 export function createBillingService(port: StorePort, send: Transport, store: AppStore): BillingService {
   let runningCheck: Promise<Entitlement> | null = null;
 
-  async function exchange(receipt?: Receipt): Promise<Entitlement> {
-    const entitlement = await send('entitlement', { receipt });
-    store.dispatch(entitlementChecked(entitlement));
-    return entitlement;
+  async function check(): Promise<Entitlement> {
+    const receipt = store.getState().entitlement.unsentReceipt ?? undefined;
+    const forgetReceipt = () => receipt && store.dispatch(unsentReceiptChanged(null));
+    try {
+      const entitlement = await send('entitlement', { receipt });
+      store.dispatch(entitlementChecked(entitlement));
+      forgetReceipt();
+      return entitlement;
+    } catch (error) {
+      if (isFinalRefusal(error)) forgetReceipt();
+      throw error;
+    }
   }
 
+  const getEntitlement = () => (runningCheck ??= check().finally(() => (runningCheck = null)));
+
+  async function redeem(
+    fromStore: Promise<Receipt | null>,
+    outcomes: Record<'pro' | 'notPro' | 'noReceipt', BillingOutcome>,
+  ): Promise<BillingOutcome> {
+    const receipt = await fromStore.catch(() => 'failed' as const);
+    if (receipt === 'failed') return receipt;
+    if (!receipt) return outcomes.noReceipt;
+
+    store.dispatch(unsentReceiptChanged(receipt));
+    // A check that is already under way knows nothing of this receipt.
+    await Promise.allSettled([Promise.resolve(runningCheck)]);
+    return getEntitlement().then(
+      ({ pro }) => (pro ? outcomes.pro : outcomes.notPro),
+      (error) => (isFinalRefusal(error) ? 'refused' : 'unconfirmed'),
+    );
+  }
+
+  if (!port.available) {
+    const unavailable = () => Promise.resolve('unavailable' as const);
+    const getPlans = () => Promise.resolve(PLANS.map((plan) => ({ plan, price: null })));
+    return { getPlans, purchase: unavailable, restore: unavailable, getEntitlement };
+  }
   return {
-    getPlans: async () => (port.available ? port.getPlans() : PLANS.map((plan) => ({ plan, price: null }))),
-
-    async purchase(plan) {
-      if (!port.available) return 'unavailable';
-      try {
-        const receipt = await port.purchase(plan);
-        if (!receipt) return 'cancelled';
-        return (await exchange(receipt)).pro ? 'purchased' : 'failed';
-      } catch {
-        return 'failed';
-      }
-    },
-
-    async restore() {
-      if (!port.available) return 'unavailable';
-      try {
-        const receipt = await port.restore();
-        return receipt && (await exchange(receipt)).pro ? 'restored' : 'nothing_to_restore';
-      } catch {
-        return 'failed';
-      }
-    },
-
-    getEntitlement: () => (runningCheck ??= exchange().finally(() => (runningCheck = null))),
+    getPlans: () => port.getPlans(),
+    purchase: (plan) =>
+      redeem(port.purchase(plan), { pro: 'purchased', notPro: 'failed', noReceipt: 'cancelled' }),
+    restore: () =>
+      redeem(port.restore(), {
+        pro: 'restored',
+        notPro: 'nothing_to_restore',
+        noReceipt: 'nothing_to_restore',
+      }),
+    getEntitlement,
   };
 }

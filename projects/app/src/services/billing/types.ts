@@ -6,8 +6,16 @@ export interface PlanOffer {
   price: string | null;
 }
 
-export type PurchaseOutcome = 'purchased' | 'cancelled' | 'failed' | 'unavailable';
-export type RestoreOutcome = 'restored' | 'nothing_to_restore' | 'failed' | 'unavailable';
+export type BillingOutcome =
+  | 'purchased'
+  | 'restored'
+  | 'cancelled'
+  | 'failed'
+  | 'nothing_to_restore'
+  /** The store gave a receipt that has not reached the server yet. It is kept and sent again. */
+  | 'unconfirmed'
+  | 'refused'
+  | 'unavailable';
 
 /** The narrow way to a store. It only ever yields receipts: Pro comes from the server. */
 export type StorePort =
@@ -23,8 +31,8 @@ export type StorePort =
 
 export interface BillingService {
   getPlans(): Promise<PlanOffer[]>;
-  purchase(plan: Plan): Promise<PurchaseOutcome>;
-  restore(): Promise<RestoreOutcome>;
+  purchase(plan: Plan): Promise<BillingOutcome>;
+  restore(): Promise<BillingOutcome>;
   /** Asks the server, and caches the answer. */
   getEntitlement(): Promise<Entitlement>;
 }
