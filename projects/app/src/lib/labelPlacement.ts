@@ -1,15 +1,5 @@
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
-}
-
-/** `x` and `y` are its middle. */
-export interface Box extends Point, Size {}
+import { RAD_PER_DEG } from '@oddtrack/shared';
+import { crosses, isInside, overlap, type Box, type Point, type Size, type Stroke } from './boxes';
 
 interface Mark extends Point {
   radius: number;
@@ -19,86 +9,87 @@ interface Mark extends Point {
 }
 
 export interface PlacedLabel extends Box {
-  leader: [from: Point, to: Point];
+  leader: Stroke;
 }
 
 /** In order of preference. Diagonals come first, since a leader to a corner is the least ambiguous. */
-const DIRECTIONS = [
-  [1, -1],
-  [1, 1],
-  [-1, -1],
-  [-1, 1],
-  [1, 0],
-  [-1, 0],
-  [0, -1],
-  [0, 1],
-] as const;
-const LEADER_LENGTHS = [4, 16] as const;
+const BEARINGS_DEG = [45, 135, 315, 225, 90, 270, 0, 180, 68, 112, 292, 248, 22, 158, 338, 202];
+const DIRECTIONS = BEARINGS_DEG.map((deg) => ({
+  x: Math.sin(deg * RAD_PER_DEG),
+  y: -Math.cos(deg * RAD_PER_DEG),
+}));
+/** Among many marks, the eye loses a long leader. */
+const LEADER_LENGTHS = { few: [4, 16, 30, 46], many: [4, 16] };
+const MANY_MARKS = 60;
+/** A silhouette's corners are empty, so a label may come this far in. */
+export const SOLID_SHARE = 0.8;
 
 /** Gives each mark, in order, the first spot in `area` clear of marks, earlier labels and `reserved`; null if there is none. */
 export function placeLabels(marks: Mark[], area: Size, reserved: Box[]): (PlacedLabel | null)[] {
-  const markBoxes = marks.map(({ x, y, radius }) => ({ x, y, width: 2 * radius, height: 2 * radius }));
+  const lengths = LEADER_LENGTHS[marks.length > MANY_MARKS ? 'many' : 'few'];
+  const solids = marks.map(({ x, y, radius }) => ({
+    x,
+    y,
+    width: 2 * radius * SOLID_SHARE,
+    height: 2 * radius * SOLID_SHARE,
+  }));
   const taken = [...reserved];
+  const leaders: Stroke[] = [];
 
   return marks.map((mark, index) => {
-    const surroundings = surroundingsOf(mark);
+    const surroundings = surroundingsOf(mark, Math.max(...lengths));
+    const nearSolids = solids.filter((box, other) => other !== index && overlap(box, surroundings));
     const nearTaken = taken.filter((box) => overlap(box, surroundings));
-    const nearMarks = markBoxes.filter((box, other) => other !== index && overlap(box, surroundings));
+    const nearLeaders = leaders.filter((leader) => crosses(leader, surroundings));
+    const isLegible = (spot: PlacedLabel) =>
+      isInside(area, spot) && avoids(spot, nearTaken) && !nearLeaders.some((leader) => crosses(leader, spot));
+
     const label =
-      firstFreeSpot(mark, area, [...nearTaken, ...nearMarks]) ??
-      (mark.urgent ? firstFreeSpot(mark, area, nearTaken) : null);
-    if (label) taken.push(label, boxAround(label.leader));
+      firstSpot(mark, lengths, (spot) => avoids(spot, nearSolids) && isLegible(spot)) ??
+      (mark.urgent ? firstSpot(mark, lengths, isLegible) : null);
+    if (label) {
+      taken.push(label);
+      leaders.push(label.leader);
+    }
     return label;
   });
 }
 
-export function overlap(a: Box, b: Box): boolean {
-  return 2 * Math.abs(a.x - b.x) < a.width + b.width && 2 * Math.abs(a.y - b.y) < a.height + b.height;
-}
-
 /** All that a mark's label could touch. */
-function surroundingsOf({ x, y, radius, labelSize }: Mark): Box {
-  const reach = radius + LEADER_LENGTHS[1];
+function surroundingsOf({ x, y, radius, labelSize }: Mark, leaderLength: number): Box {
+  const reach = radius + leaderLength;
   return { x, y, width: 2 * (reach + labelSize.width), height: 2 * (reach + labelSize.height) };
 }
 
-function firstFreeSpot(mark: Mark, area: Size, obstacles: Box[]): PlacedLabel | null {
-  const isFree = (box: Box) => !obstacles.some((obstacle) => overlap(obstacle, box));
-  for (const leaderLength of LEADER_LENGTHS) {
+function avoids(spot: PlacedLabel, boxes: Box[]): boolean {
+  return !boxes.some((box) => overlap(box, spot) || crosses(spot.leader, box));
+}
+
+function firstSpot(
+  mark: Mark,
+  lengths: number[],
+  accepts: (spot: PlacedLabel) => boolean,
+): PlacedLabel | null {
+  for (const length of lengths) {
     for (const direction of DIRECTIONS) {
-      const spot = spotToward(direction, leaderLength, mark);
-      if (isInside(area, spot) && isFree(spot) && isFree(boxAround(spot.leader))) return spot;
+      const spot = spotToward(direction, length, mark);
+      if (accepts(spot)) return spot;
     }
   }
   return null;
 }
 
-function spotToward([right, down]: readonly [number, number], leaderLength: number, mark: Mark): PlacedLabel {
-  const step = 1 / Math.hypot(right, down);
-  const pointAt = (distance: number) => ({
-    x: mark.x + right * step * distance,
-    y: mark.y + down * step * distance,
-  });
-  const tip = pointAt(mark.radius + leaderLength);
+/** The label's edge touches the tip of its leader. */
+function spotToward({ x, y }: Point, leaderLength: number, mark: Mark): PlacedLabel {
+  const from = { x: mark.x + x * mark.radius, y: mark.y + y * mark.radius };
+  const to = { x: from.x + x * leaderLength, y: from.y + y * leaderLength };
   const { width, height } = mark.labelSize;
+  const toMiddle = 0.5 / Math.max(Math.abs(x), Math.abs(y));
   return {
-    x: tip.x + (right * width) / 2,
-    y: tip.y + (down * height) / 2,
+    x: to.x + x * toMiddle * width,
+    y: to.y + y * toMiddle * height,
     width,
     height,
-    leader: [pointAt(mark.radius), tip],
-  };
-}
-
-function isInside(area: Size, { x, y, width, height }: Box): boolean {
-  return Math.min(x, area.width - x) >= width / 2 && Math.min(y, area.height - y) >= height / 2;
-}
-
-function boxAround([from, to]: [Point, Point]): Box {
-  return {
-    x: (from.x + to.x) / 2,
-    y: (from.y + to.y) / 2,
-    width: Math.abs(to.x - from.x),
-    height: Math.abs(to.y - from.y),
+    leader: { from, to },
   };
 }

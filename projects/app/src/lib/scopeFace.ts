@@ -1,5 +1,5 @@
 import { KM_PER_NM, RAD_PER_DEG, RADAR_RINGS_NM } from '@oddtrack/shared';
-import type { Box, Point } from './labelPlacement';
+import type { Box, Point } from './boxes';
 
 /** Room outside the outer ring for the bearing marks. */
 const BEZEL = 18;

@@ -1,6 +1,7 @@
 import { MIN_TARGET } from '../theme/metrics';
+import { overlap, type Point, type Size } from './boxes';
 import { within, type Contact } from './contacts';
-import { overlap, placeLabels, type PlacedLabel, type Point, type Size } from './labelPlacement';
+import { placeLabels, type PlacedLabel } from './labelPlacement';
 import type { ScopeFace } from './scopeFace';
 
 export const LABEL_TYPE = { fontSize: 10, lineHeight: 11 };
@@ -69,7 +70,7 @@ export function plotTouched(plots: Plot[], touch: Point): Plot | undefined {
 }
 
 function blipSize(aircraftCount: number): number {
-  if (aircraftCount <= 30) return 22;
+  if (aircraftCount <= 20) return 22;
   return aircraftCount <= 80 ? 18 : 14;
 }
 

@@ -29,22 +29,29 @@ export const ActivityRow = memo(function ActivityRow({
   const wentAround = event.ruleId === 'go_around';
   const Icon = wentAround ? PlaneTakeoff : Repeat;
   const runway = wentAround && event.facts.runway;
-  const aircraft = flight && [flight.aircraft.operator, flight.aircraft.typeCode, identityLine(flight)];
+  const details = flight && [
+    flight.callsign ?? identityLine(flight),
+    flight.aircraft.operator,
+    flight.aircraft.typeCode,
+    runway && t('runway', { runway }),
+  ];
 
   return (
     <Card testID="activity-row" onPress={() => openEvent(event)} style={styles.row}>
       <Icon size={20} color={colors.family.airport} />
       <View style={styles.words}>
-        <Text variant="label" style={styles.title}>
-          {runway ? t('wentAroundAt', { runway }) : wording.chapter(event)}
-        </Text>
+        <View style={styles.topLine}>
+          <Text variant="label" style={styles.title}>
+            {wentAround ? t('wentAround') : wording.chapter(event)}
+          </Text>
+          {flight?.status === 'airborne' && !outdated && <Badge tone="live" label={t('common:badge.live')} />}
+          <View style={styles.when}>
+            <TimeAgo epochS={event.confirmedAt ?? event.eventTime} />
+          </View>
+        </View>
         <Text variant="caption" tone="muted">
-          {aircraft?.filter(Boolean).join(' · ')}
+          {details?.filter(Boolean).join(' · ')}
         </Text>
-      </View>
-      <View style={styles.when}>
-        <TimeAgo epochS={event.confirmedAt ?? event.eventTime} />
-        {flight?.status === 'airborne' && !outdated && <Badge tone="live" label={t('common:badge.live')} />}
       </View>
     </Card>
   );
@@ -59,7 +66,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 11,
   },
-  words: { flex: 1, gap: 1 },
-  title: { fontSize: 15 },
-  when: { alignItems: 'flex-end', alignSelf: 'flex-start', gap: 2 },
+  words: { flex: 1, gap: 2 },
+  title: { flexShrink: 1, fontSize: 15 },
+  topLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  when: { marginLeft: 'auto' },
 });

@@ -11,7 +11,7 @@ import { Text } from '../ui/Text';
 export function AirportOption({ airport, onPress }: { airport: Airport; onPress: () => void }) {
   const styles = useStyles();
   const { icao, iata, name, city, countryCode } = airport;
-  const place = [city, countryName(countryCode)].filter(Boolean).join(', ');
+  const place = [...new Set([city, countryName(countryCode)])].filter(Boolean).join(', ');
   return (
     <Tappable testID="airport-option" haptic onPress={onPress} style={styles.option}>
       <View style={styles.tile}>

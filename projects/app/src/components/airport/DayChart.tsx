@@ -16,8 +16,17 @@ export function DayChart({ hours, clock }: { hours: AirportActivity['hours']; cl
   const [width, onLayout] = useWidth();
   const count = Math.max(0, ...hours.map(totalOf));
   const peak = hours.find((hour) => count > 0 && totalOf(hour) === count);
-  const time = peak && clock.time(peak.startsAt);
+  if (!peak) {
+    return (
+      <Section title={t('chart.title')}>
+        <Card>
+          <Text tone="muted">{t('chart.none')}</Text>
+        </Card>
+      </Section>
+    );
+  }
 
+  const time = clock.time(peak.startsAt);
   return (
     <Section
       title={t('chart.title')}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ACTIVITY_KINDS, againstUsual } from '../../lib/activitySummary';
 import { Badge } from '../ui/Badge';
-import { Card } from '../ui/Card';
+import { RowGroup } from '../ui/Row';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 
@@ -20,21 +20,21 @@ export function LastHour({ lastHour, usual }: Pick<AirportActivity, 'lastHour' |
         )
       }
     >
-      <View style={styles.tiles}>
+      <RowGroup>
         {ACTIVITY_KINDS.map((kind) => (
-          <Card key={kind} testID={`last-hour-${kind}`} accessible style={styles.tile}>
-            <Text variant="title">
-              {lastHour[kind]}
-              <Text variant="label" style={styles.kind}>{` ${t(`lastHour.${kind}`)}`}</Text>
+          <View key={kind} testID={`last-hour-${kind}`} accessible style={styles.line}>
+            <Text variant="title">{lastHour[kind]}</Text>
+            <Text variant="label" style={styles.kind}>
+              {t(`lastHour.${kind}`)}
             </Text>
             {usual && (
               <Text variant="caption" tone="muted">
                 {t('lastHour.usual', { count: usual[kind] })}
               </Text>
             )}
-          </Card>
+          </View>
         ))}
-      </View>
+      </RowGroup>
       {!usual && (
         <Text variant="caption" tone="muted">
           {t('lastHour.noBaseline')}
@@ -45,7 +45,6 @@ export function LastHour({ lastHour, usual }: Pick<AirportActivity, 'lastHour' |
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: 10 },
-  tile: { flex: 1, paddingHorizontal: 14, paddingVertical: 12 },
-  kind: { letterSpacing: 0 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8, paddingVertical: 9 },
+  kind: { flexGrow: 1, fontSize: 15 },
 });

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
+import Svg, { Circle, Defs, G, Path, RadialGradient, Rect, Stop, Text } from 'react-native-svg';
 import { useWording } from '../../hooks/useWording';
-import type { Box } from '../../lib/labelPlacement';
+import type { Box } from '../../lib/boxes';
 import type { ScopeFace } from '../../lib/scopeFace';
 import { LABEL_TYPE } from '../../lib/scopePlots';
 import { FONT } from '../../theme/typography';
@@ -12,7 +12,7 @@ import { strokesPath } from './strokesPath';
 
 const BEARINGS_DEG = Array.from({ length: 35 }, (_, index) => (index + 1) * 10);
 
-/** Range rings and bearing marks, on a veil that quiets the map beneath. */
+/** Range rings and bearing marks, on a veil that quiets the map but spares its logo in the corner. */
 export const ScopeRings = memo(function ScopeRings({ face }: { face: ScopeFace }) {
   const { t } = useTranslation('radar');
   const colors = useColors();
@@ -20,12 +20,22 @@ export const ScopeRings = memo(function ScopeRings({ face }: { face: ScopeFace }
   const { size, radius, centre, pointAt } = face;
   const around = { cx: centre.x, cy: centre.y };
   const marks = strokesPath(
-    BEARINGS_DEG.map((deg) => [pointAt(deg, radius), pointAt(deg, radius + (deg % 30 === 0 ? 8 : 4))]),
+    BEARINGS_DEG.map((deg) => ({
+      from: pointAt(deg, radius),
+      to: pointAt(deg, radius + (deg % 30 === 0 ? 8 : 4)),
+    })),
   );
 
   return (
     <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
-      <Circle {...around} r={radius} fill={colors.card} fillOpacity={0.66} />
+      <Defs>
+        <RadialGradient id="veil" {...around} r={size * Math.SQRT1_2} gradientUnits="userSpaceOnUse">
+          <Stop offset={0.72} stopColor={colors.card} stopOpacity={0.4} />
+          <Stop offset={0.95} stopColor={colors.card} stopOpacity={0} />
+        </RadialGradient>
+      </Defs>
+      <Rect width={size} height={size} fill="url(#veil)" />
+      <Circle {...around} r={radius} fill={colors.card} fillOpacity={0.3} />
       <Path d={marks} stroke={colors.accent} strokeOpacity={0.55} />
       {face.rings.map(({ distanceKm, radius: r, label }) => (
         <G key={distanceKm}>

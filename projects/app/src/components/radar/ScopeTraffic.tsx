@@ -35,7 +35,8 @@ function BlipLabel({ plot: { x, contact, reading, label } }: { plot: Plot }) {
   const { emergency, name } = contact;
   const { width, height } = label;
   const place = { left: label.x - width / 2, top: label.y - height / 2, width, height };
-  const side = emergency || label.x === x ? styles.centred : label.x < x && styles.leftOfBlip;
+  const side =
+    emergency || Math.abs(label.x - x) < width / 2 ? styles.centred : label.x < x && styles.leftOfBlip;
   return (
     <View testID="blip-label" style={[styles.label, emergency && styles.emergency, place]}>
       <Text allowFontScaling={false} style={[styles.name, side, emergency && styles.onEmergency]}>
@@ -47,7 +48,12 @@ function BlipLabel({ plot: { x, contact, reading, label } }: { plot: Plot }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  label: { position: 'absolute', padding: LABEL_PADDING.plain },
+  label: {
+    position: 'absolute',
+    padding: LABEL_PADDING.plain,
+    borderRadius: 3,
+    backgroundColor: `${colors.card}B3`,
+  },
   emergency: { zIndex: 1, padding: LABEL_PADDING.emergency, borderRadius: 6, backgroundColor: colors.danger },
   name: { ...LABEL_TYPE, fontFamily: FONT.bold, color: colors.text, includeFontPadding: false },
   reading: { fontFamily: FONT.medium, color: colors.muted },

@@ -35,7 +35,8 @@ export function ScopeView({ centre, contacts, rangeNm, onRangeChange, footer }: 
   );
   const unlabelled = plots.filter(({ label }) => label === null).length;
   const inWords = (nm: number) => wording.range(nm * KM_PER_NM);
-  const summary = t('count', { count: within(rangeNm, contacts).length, range: inWords(rangeNm) });
+  const count = within(rangeNm, contacts).length;
+  const summary = t('count', { count, range: inWords(rangeNm) });
 
   return (
     <ScrollView>
@@ -45,7 +46,7 @@ export function ScopeView({ centre, contacts, rangeNm, onRangeChange, footer }: 
       <View style={styles.below}>
         <View style={styles.key}>
           <View style={styles.summary}>
-            <Text variant="label">{summary}</Text>
+            <Text variant="label">{t('onScope', { count })}</Text>
             {unlabelled > 0 && (
               <Text variant="caption" tone="muted">
                 {t('unlabelled', { count: unlabelled })}
@@ -78,5 +79,5 @@ const useStyles = themedStyles((colors) => ({
   },
   below: { gap: 14, padding: GUTTER, paddingTop: 12 },
   key: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
-  summary: { flexGrow: 1, flexBasis: 120 },
+  summary: { flexGrow: 1, flexBasis: 120, minHeight: 38, justifyContent: 'center' },
 }));

@@ -1,6 +1,6 @@
-import type { Point } from '../../lib/labelPlacement';
+import type { Stroke } from '../../lib/boxes';
 
 /** Many straight strokes as one SVG path, which is far cheaper than an element each. */
-export function strokesPath(strokes: [from: Point, to: Point][]): string {
-  return strokes.map(([from, to]) => `M${from.x} ${from.y}L${to.x} ${to.y}`).join('');
+export function strokesPath(strokes: Stroke[]): string {
+  return strokes.map(({ from, to }) => `M${from.x} ${from.y}L${to.x} ${to.y}`).join('');
 }

@@ -6,7 +6,8 @@ export const airport = {
   },
   title: 'Airport activity',
   radar: 'Show on radar',
-  wentAroundAt: 'Went around at runway {{runway}}',
+  wentAround: 'Went around',
+  runway: 'Runway {{runway}}',
   unknown: { title: 'No such airport', body: 'Go back, and search for it by name, city or code.' },
   zone: { local: 'local time', utc: 'UTC' },
   episode: {
@@ -30,7 +31,7 @@ export const airport = {
     quieter: 'Quieter than usual',
     ordinary: 'About as usual',
     list: 'In the last hour',
-    none: 'No holds or go-arounds in the last hour. New ones appear here as soon as they are confirmed.',
+    none: 'New ones appear here once they are confirmed.',
   },
   chart: {
     title: 'Last 24 hours',
@@ -38,8 +39,7 @@ export const airport = {
     holds: 'Holds',
     goArounds: 'Go-arounds',
     peak: 'Peak at {{time}}',
-    peak_zero: 'None at all',
     label: 'Holds and go-arounds by the hour. The most were {{count}}, from {{time}}.',
-    label_zero: 'No holds or go-arounds in the last 24 hours.',
+    none: 'No holds or go-arounds in the last 24 hours.',
   },
 };

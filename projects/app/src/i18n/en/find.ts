@@ -18,7 +18,7 @@ export const find = {
     number: { name: 'Flight number', example: 'BA123' },
     callsign: { name: 'Callsign', example: 'BAW123' },
     registration: { name: 'Registration', example: 'A7-BFS' },
-    note: 'Capitals, spaces and hyphens make no difference.',
+    note: 'Capitals, spaces and hyphens don’t matter.',
   },
   airport: { title: 'Airport activity', detail: 'Holds and go-arounds at any airport' },
   legs_one: '1 flight',
@@ -31,8 +31,8 @@ export const find = {
   },
   cutShort: {
     free: 'Earlier flights are in Pro',
-    freeDetail: 'Part of this day is more than 48 hours ago.',
-    pro: 'Part of this day is more than 30 days ago, and those flights are no longer kept.',
+    freeDetail: 'This day began over 48 hours ago.',
+    pro: 'This day began over 30 days ago. Its earlier flights are no longer kept.',
   },
   leg: {
     noAirport: 'Away from an airport',
