@@ -7,7 +7,6 @@ import type { TrackChunk } from '../store/flightWrites';
 import { readJournal } from '../store/journal';
 import { readOpenChunks, type FlightPoint } from '../store/livePoints';
 import type { Manifest } from '../store/manifest';
-import { decodeTrack } from '../store/packing/trackCodec';
 import { TrackRecorder } from './trackRecorder';
 
 interface StepResult {
@@ -33,11 +32,7 @@ export class Pipeline {
   static async restore(db: Database, manifest: Manifest): Promise<Pipeline> {
     const pipeline = new Pipeline();
     await restoreCheckpoint(db, manifest, pipeline.detector);
-    for (const [flightId, bytes] of manifest.checkpoint
-      ? await readOpenChunks(db, manifest.checkpoint)
-      : []) {
-      for (const point of decodeTrack(bytes)) pipeline.recorder.add(flightId, point);
-    }
+    if (manifest.checkpoint) pipeline.recorder.reopen(await readOpenChunks(db, manifest.checkpoint));
     for (const tick of manifest.ticks) {
       const batch = await readJournal(db, tick);
       // What these steps give was committed when they first ran.

@@ -1,52 +1,66 @@
-import { MINUTE_S, type TrackPoint } from '@oddtrack/shared';
+import { HOUR_S, type TrackPoint } from '@oddtrack/shared';
 import { pageEndOf, type TrackChunk } from '../store/flightWrites';
+import type { OpenChunk } from '../store/livePoints';
 import { shardOf } from '../store/packing/shards';
 import { TrackEncoder } from '../store/packing/trackCodec';
 
-// A chunk stays open for about an hour. The spread keeps flights that began together from being flushed together.
-const MIN_OPEN_S = 45 * MINUTE_S;
-const OPEN_SPREAD_S = 45 * MINUTE_S;
+const MIN_OPEN_S = HOUR_S;
+/** Keeps flights that began together from being flushed together. */
+const OPEN_SPREAD_S = HOUR_S;
 
-interface OpenChunk {
+interface Recording {
   encoder: TrackEncoder;
   firstT: number;
   lastT: number;
   closesAt: number;
 }
 
-function toChunk(flightId: string, { encoder, firstT, lastT }: OpenChunk): TrackChunk {
+function closingTimeOf(flightId: string, firstT: number): number {
+  return Math.min(firstT + MIN_OPEN_S + shardOf(flightId, OPEN_SPREAD_S), pageEndOf(flightId, firstT));
+}
+
+function toChunk(flightId: string, { encoder, firstT, lastT }: Recording): TrackChunk {
   return { flightId, firstT, lastT, bytes: encoder.toBytes() };
 }
 
 /** Gathers each flight's points into chunks. The same points always give the same chunks, also in a replay. */
 export class TrackRecorder {
-  private readonly open = new Map<string, OpenChunk>();
+  private readonly recordings = new Map<string, Recording>();
   private readonly closed: TrackChunk[] = [];
 
   add(flightId: string, point: TrackPoint): void {
     const { t } = point;
-    let chunk = this.open.get(flightId);
-    if (!chunk || t >= chunk.closesAt) {
+    let recording = this.recordings.get(flightId);
+    if (!recording || t >= recording.closesAt) {
       this.close(flightId);
-      const closesAt = Math.min(t + MIN_OPEN_S + shardOf(flightId, OPEN_SPREAD_S), pageEndOf(flightId, t));
-      chunk = { encoder: new TrackEncoder(), firstT: t, lastT: t, closesAt };
-      this.open.set(flightId, chunk);
+      recording = { encoder: new TrackEncoder(), firstT: t, lastT: t, closesAt: closingTimeOf(flightId, t) };
+      this.recordings.set(flightId, recording);
     }
-    chunk.encoder.add(point);
-    chunk.lastT = t;
+    recording.encoder.add(point);
+    recording.lastT = t;
   }
 
   close(flightId: string): void {
-    const chunk = this.open.get(flightId);
-    if (chunk) this.closed.push(toChunk(flightId, chunk));
-    this.open.delete(flightId);
+    const recording = this.recordings.get(flightId);
+    if (recording) this.closed.push(toChunk(flightId, recording));
+    this.recordings.delete(flightId);
   }
 
   takeClosedChunks(): TrackChunk[] {
     return this.closed.splice(0);
   }
 
-  openChunks(): TrackChunk[] {
-    return Array.from(this.open, ([flightId, chunk]) => toChunk(flightId, chunk));
+  openChunks(): OpenChunk[] {
+    return Array.from(this.recordings, ([flightId, recording]) => ({
+      ...toChunk(flightId, recording),
+      encoderState: recording.encoder.state(),
+    }));
+  }
+
+  reopen(chunks: OpenChunk[]): void {
+    for (const { flightId, firstT, lastT, bytes, encoderState } of chunks) {
+      const encoder = TrackEncoder.resume(bytes, encoderState);
+      this.recordings.set(flightId, { encoder, firstT, lastT, closesAt: closingTimeOf(flightId, firstT) });
+    }
   }
 }

@@ -4,16 +4,22 @@ import type { TrackChunk } from './flightWrites';
 import type { Manifest, PointsEdition } from './manifest';
 import { createListReader, planBlobWrites, readBlob, type BlobAddress, type Edition } from './packing/blobs';
 import { dealIntoShards, shardOf } from './packing/shards';
-import { decodeTrack } from './packing/trackCodec';
+import { decodeTrack, type EncoderState } from './packing/trackCodec';
 
 // Points that have not reached their flight's document yet: those up to the checkpoint, then each tick's tail.
 
 const POINTS_PER_TAIL_SHARD = 3_000;
-const BYTES_PER_OPEN_SHARD = 200_000;
-const ENTRY_OVERHEAD_BYTES = 20;
+const BYTES_PER_OPEN_SHARD = 400_000;
+const ENTRY_OVERHEAD_BYTES = 60;
 const CACHED_SHARDS = 64;
 
 export type FlightPoint = [flightId: string, row: TrackRow];
+
+export interface OpenChunk extends TrackChunk {
+  encoderState: EncoderState;
+}
+
+type StoredChunk = Omit<OpenChunk, 'flightId'>;
 
 interface PlannedPoints {
   edition: PointsEdition;
@@ -41,24 +47,24 @@ export function planTail(tick: Edition, points: FlightPoint[]): PlannedPoints {
   return planShards('tails', { ...tick, shardCount, newestPointAt }, points);
 }
 
-export function planOpenChunks(checkpoint: Edition, chunks: TrackChunk[]): PlannedPoints {
+export function planOpenChunks(checkpoint: Edition, chunks: OpenChunk[]): PlannedPoints {
   const totalBytes = chunks.reduce((sum, { bytes }) => sum + bytes.length + ENTRY_OVERHEAD_BYTES, 0);
   const shardCount = Math.ceil(totalBytes / BYTES_PER_OPEN_SHARD);
   const newestPointAt = chunks.reduce((newest, { lastT }) => Math.max(newest, lastT), 0);
   return planShards(
     'checkpoints',
     { ...checkpoint, shardCount, newestPointAt },
-    chunks.map(({ flightId, bytes }) => [flightId, bytes]),
+    chunks.map(({ flightId, ...chunk }) => [flightId, chunk]),
   );
 }
 
-export async function readOpenChunks(db: Database, checkpoint: PointsEdition) {
+export async function readOpenChunks(db: Database, checkpoint: PointsEdition): Promise<OpenChunk[]> {
   const shards = await Promise.all(
     Array.from({ length: checkpoint.shardCount }, (_, shard) =>
-      readBlob<[flightId: string, bytes: Buffer][]>(db, addressOf('checkpoints', checkpoint, shard)),
+      readBlob<[string, StoredChunk][]>(db, addressOf('checkpoints', checkpoint, shard)),
     ),
   );
-  return shards.flatMap((shard) => shard ?? []);
+  return shards.flatMap((shard) => shard ?? []).map(([flightId, chunk]) => ({ flightId, ...chunk }));
 }
 
 const shardReaders = new WeakMap<Database, ReturnType<typeof createListReader>>();
@@ -81,8 +87,8 @@ export async function readLivePoints(
   }
 
   const [openChunks, tails] = await Promise.all([
-    readEntries<Buffer>('checkpoints', checkpoint),
+    readEntries<StoredChunk>('checkpoints', checkpoint),
     Promise.all(ticks.map((tick) => readEntries<TrackRow>('tails', tick))),
   ]);
-  return [...openChunks.flatMap(decodeTrack), ...tails.flat().map(fromTrackRow)];
+  return [...openChunks.flatMap(({ bytes }) => decodeTrack(bytes)), ...tails.flat().map(fromTrackRow)];
 }

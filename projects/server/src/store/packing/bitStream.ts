@@ -12,15 +12,32 @@ function bitLength(value: number): number {
   return value < WORD ? 32 - Math.clz32(value) : WORD_BITS + bitLength(Math.floor(value / WORD));
 }
 
+function withRoom(bytes: Uint8Array): Uint8Array {
+  const larger = new Uint8Array(64 + Math.ceil(1.5 * bytes.length));
+  larger.set(bytes);
+  return larger;
+}
+
+/** A place in a stream, with all that is needed to go on from there. */
+export interface BitCursor {
+  position: number;
+  recentSizes: number[];
+}
+
+export function startCursor(channelCount: number): BitCursor {
+  return { position: 0, recentSizes: new Array<number>(channelCount).fill(0) };
+}
+
 abstract class BitStream {
-  protected position = 0;
-  private readonly recentSizes: number[];
+  protected position: number;
+  protected readonly recentSizes: number[];
 
   constructor(
     protected bytes: Uint8Array,
-    channelCount: number,
+    cursor: BitCursor,
   ) {
-    this.recentSizes = new Array<number>(channelCount).fill(0);
+    this.position = cursor.position;
+    this.recentSizes = cursor.recentSizes;
   }
 
   /** How many low bits of the channel's next value are written plainly. */
@@ -35,8 +52,8 @@ abstract class BitStream {
 }
 
 export class BitWriter extends BitStream {
-  constructor(channelCount: number) {
-    super(new Uint8Array(64), channelCount);
+  constructor(written: Uint8Array, cursor: BitCursor) {
+    super(withRoom(written), cursor);
   }
 
   write(channel: number, signed: number): void {
@@ -55,17 +72,17 @@ export class BitWriter extends BitStream {
     return this.bytes.subarray(0, (this.position + 7) >> 3);
   }
 
+  cursor(): BitCursor {
+    return { position: this.position, recentSizes: [...this.recentSizes] };
+  }
+
   private put(bits: number, length: number): void {
     if (length > WORD_BITS) {
       this.put(Math.floor(bits / WORD), length - WORD_BITS);
       return this.put(bits % WORD, WORD_BITS);
     }
     let index = this.position >> 3;
-    if (index + 4 > this.bytes.length) {
-      const larger = new Uint8Array(this.bytes.length * 2);
-      larger.set(this.bytes);
-      this.bytes = larger;
-    }
+    if (index + 4 > this.bytes.length) this.bytes = withRoom(this.bytes);
     for (let word = bits << (32 - length - (this.position & 7)); word !== 0; word <<= 8) {
       this.bytes[index++]! |= word >>> 24;
     }

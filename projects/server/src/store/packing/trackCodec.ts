@@ -1,22 +1,33 @@
 import type { TrackPoint } from '@oddtrack/shared';
-import { BitReader, BitWriter } from './bitStream';
+import { BitReader, BitWriter, startCursor, type BitCursor } from './bitStream';
 import { bodyOfVersion, withVersion } from './version';
 
 const VERSION = 1;
 const UNITS_PER_DEG = 1e5;
+const USUAL_STEP_S = 10;
 /** The steps in which transponders report. */
 const ALT_STEP_FT = 25;
 const VS_STEP_FPM = 64;
 
 const CHANNEL = { shape: 0, t: 1, along: 2, across: 3, vs: 4, alt: 5, gs: 6, track: 7 } as const;
 const CHANNEL_COUNT = Object.keys(CHANNEL).length;
-const SHAPE = { fineVs: 1, fineAlt: 2, noVs: 4, noTrack: 8, noGs: 16, noAlt: 32, onGround: 64 } as const;
+const SHAPE = {
+  fineVs: 1,
+  fineAlt: 2,
+  offBeat: 4,
+  noVs: 8,
+  noTrack: 16,
+  noGs: 32,
+  noAlt: 64,
+  onGround: 128,
+} as const;
 
 /** Writes how far `actual` lies from the prediction, or reads that. Either way it returns the true value. */
 type Code = (channel: number, predicted: number, actual: number) => number;
 
-function shapeOf({ altFt, gsKt, trackDeg, vsFpm, onGround }: TrackPoint): number {
+function shapeOf({ t, altFt, gsKt, trackDeg, vsFpm, onGround }: TrackPoint, previousT: number): number {
   return (
+    (t - previousT === USUAL_STEP_S ? 0 : SHAPE.offBeat) |
     (vsFpm === null ? SHAPE.noVs : vsFpm % VS_STEP_FPM === 0 ? 0 : SHAPE.fineVs) |
     (altFt === null ? SHAPE.noAlt : altFt % ALT_STEP_FT === 0 ? 0 : SHAPE.fineAlt) |
     (gsKt === null ? SHAPE.noGs : 0) |
@@ -26,8 +37,8 @@ function shapeOf({ altFt, gsKt, trackDeg, vsFpm, onGround }: TrackPoint): number
 }
 
 /**
- * Predicts each point from those before, for writer and reader alike. It is part of the stored format,
- * and uses no trigonometry, whose last digit may differ between engines.
+ * Predicts each point from those before, for writer and reader alike. It is part of the stored format, with the
+ * names of its fields, and uses no trigonometry, whose last digit may differ between engines.
  */
 class Predictor {
   private shape = 0;
@@ -38,13 +49,13 @@ class Predictor {
   private altFt = 0;
   private gsKt = 0;
   private trackDeg = 0;
-  private stepS = 10;
+  private stepS = USUAL_STEP_S;
   private stepLat = 0;
   private stepLon = 0;
 
   advance(code: Code, point: TrackPoint): void {
-    const shape = code(CHANNEL.shape, this.shape, shapeOf(point));
-    const stepS = code(CHANNEL.t, this.stepS, point.t - this.t);
+    const shape = code(CHANNEL.shape, this.shape, shapeOf(point, this.t));
+    const stepS = shape & SHAPE.offBeat ? code(CHANNEL.t, 0, point.t - this.t) : USUAL_STEP_S;
     const isFirst = this.t === 0;
 
     // The longer side of the step shows how far the aircraft got, and so predicts the shorter side.
@@ -96,14 +107,31 @@ class Predictor {
   }
 }
 
+/** With the bytes so far, it lets an encoder go on without decoding them. */
+export interface EncoderState {
+  cursor: BitCursor;
+  predictor: object;
+}
+
 /** Packs points as they come, so that an open track takes no more memory than a stored one. */
 export class TrackEncoder {
-  private readonly bits = new BitWriter(CHANNEL_COUNT);
+  private bits = new BitWriter(Uint8Array.of(), startCursor(CHANNEL_COUNT));
   private readonly predictor = new Predictor();
   private readonly code: Code = (channel, predicted, actual) => {
     this.bits.write(channel, Math.round(actual) - Math.round(predicted));
     return Math.round(actual);
   };
+
+  static resume(bytes: Uint8Array, { cursor, predictor }: EncoderState): TrackEncoder {
+    const encoder = new TrackEncoder();
+    encoder.bits = new BitWriter(bodyOfVersion(VERSION, bytes), cursor);
+    Object.assign(encoder.predictor, predictor);
+    return encoder;
+  }
+
+  state(): EncoderState {
+    return { cursor: this.bits.cursor(), predictor: { ...this.predictor } };
+  }
 
   add(point: TrackPoint): void {
     this.predictor.advance(this.code, point);
@@ -115,7 +143,7 @@ export class TrackEncoder {
 }
 
 export function decodeTrack(bytes: Uint8Array): TrackPoint[] {
-  const bits = new BitReader(bodyOfVersion(VERSION, bytes), CHANNEL_COUNT);
+  const bits = new BitReader(bodyOfVersion(VERSION, bytes), startCursor(CHANNEL_COUNT));
   const code: Code = (channel, predicted) => Math.round(predicted) + bits.read(channel);
   const predictor = new Predictor();
   const unknown = predictor.point();
