@@ -35,7 +35,8 @@ const listedNear = indexPoints(sources.filter(serviceOf));
 
 /** Some countries span two continents, so a neighbour in the same country is asked before the country. */
 function continentOf(airport: SourceAirport) {
-  // The source puts parts of Siberia in Europe.
+  // The source puts parts of Siberia in Europe, and some Greek islands in Asia.
+  if (airport.countryCode === 'GR') return 'EU';
   if (airport.countryCode === 'RU') return Math.abs(airport.lon) > URALS_LON ? 'AS' : 'EU';
   const [listed = airport] = listedNear(
     airport,

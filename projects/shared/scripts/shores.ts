@@ -30,7 +30,8 @@ function shoresAlong(lat: number): number[] {
       // Rings run clockwise, so a coast that heads north has its land to the east.
       startsLand: toLat > fromLat,
     }))
-    .sort((a, b) => a.lon - b.lon);
+    // An island cut at 180° ends there before it starts again.
+    .sort((a, b) => a.lon - b.lon || Number(a.startsLand) - Number(b.startsLand));
   const beginsOnLand = crossings[0] ? !crossings[0].startsLand : lat < ALL_LAND_BELOW_LAT;
   return [...(beginsOnLand ? [-180] : []), ...crossings.map(({ lon }) => lon)];
 }

@@ -86,6 +86,7 @@ export const sourceTowns = z
     z.object({
       name: text,
       country: text,
+      adminCode: text,
       featureCode: text,
       population: figure,
       loc: z.object({ coordinates: z.tuple([figure, figure]) }),

@@ -1,3 +1,4 @@
+import { getCountryData, getCountryDataList, type TCountryCode } from 'countries-list';
 import { distanceKm } from '../src/lib/geo';
 import { indexPoints } from '../src/reference/pointIndex';
 import { englishTownName } from './corrections/townNames';
@@ -5,6 +6,7 @@ import { sourceTowns } from './sources';
 
 /** GeoNames' codes for districts, and for places that are abandoned, destroyed or historical. */
 const NOT_A_TOWN = /^PPL(X|Q|W|H|CH)$/;
+const FAMOUS_POPULATION = 200_000;
 const WELL_KNOWN_POPULATION = 40_000;
 /** A smaller town is named only where no larger one is this close. */
 const REMOTE_KM = 50;
@@ -25,9 +27,10 @@ function plainSpelling(name: string, countryCode: string): string {
 
 const towns = sourceTowns
   .filter(({ featureCode }) => !NOT_A_TOWN.test(featureCode))
-  .map(({ name, country, featureCode, population, loc }) => ({
+  .map(({ name, country, adminCode, featureCode, population, loc }) => ({
     name: englishTownName(plainSpelling(name.replace(/ *[(,/].*/, ''), country)),
     countryCode: country,
+    region: country === 'US' ? adminCode : getCountryData(country as TCountryCode).name,
     isCapital: featureCode === 'PPLC',
     population,
     reachKm: reachKmOf(population),
@@ -53,5 +56,20 @@ export function landmarkTowns(): Town[] {
     if (town.isCapital || larger.length === 0 || (town.population >= WELL_KNOWN_POPULATION && !isSuburb))
       kept.add(town);
   }
-  return [...kept];
+  return tellNamesakesApart([...kept]);
+}
+
+/** "Near Paris" must not mean Texas, nor "near Liberia" Costa Rica. */
+function tellNamesakesApart(landmarks: Town[]): Town[] {
+  const countryNames = new Set(getCountryDataList().map(({ name }) => name));
+  const famous = landmarks.filter(({ population }) => population >= FAMOUS_POPULATION);
+  return landmarks.map((town) => {
+    const isOvershadowed =
+      countryNames.has(town.name) ||
+      famous.some(
+        ({ name, region, population }) =>
+          name === town.name && region !== town.region && population > 4 * town.population,
+      );
+    return isOvershadowed && !town.isCapital ? { ...town, name: `${town.name}, ${town.region}` } : town;
+  });
 }

@@ -1,8 +1,9 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { createDetector } from '../detector';
-import type { Report, ReportBatch } from '../detector/report';
-import { batchesOf, readRecordings } from '../feed/recordings';
+import type { ReportBatch } from '../detector/report';
+import { batchesOf, loadRecordings } from '../feed/recordings';
+import type { ReportLog } from '../feed/reportLog';
 import { confirmedEvents } from './confirmedEvents';
 import { jsonLines, tableLines } from './eventOutput';
 
@@ -15,7 +16,7 @@ const PROGRESS_EVERY_REPORTS = 250_000;
 
 const grouped = (count: number) => count.toLocaleString('en');
 
-function* batchesWithProgress(reports: Report[]): Iterable<ReportBatch> {
+function* batchesWithProgress(reports: ReportLog): Iterable<ReportBatch> {
   let done = 0;
   let announced = 0;
   for (const batch of batchesOf(reports)) {
@@ -23,7 +24,7 @@ function* batchesWithProgress(reports: Report[]): Iterable<ReportBatch> {
     done += batch.reports.length;
     if (done - announced < PROGRESS_EVERY_REPORTS) continue;
     announced = done;
-    console.error(`Detecting: ${Math.floor((100 * done) / reports.length)}%`);
+    console.error(`Detecting: ${Math.floor((100 * done) / reports.size)}%`);
   }
 }
 
@@ -37,7 +38,7 @@ async function main(): Promise<void> {
 
   // npm runs scripts in the project's root, and keeps the caller's folder in INIT_CWD.
   const paths = positionals.map((path) => resolve(process.env.INIT_CWD ?? '', path));
-  const reports = await readRecordings(paths, ({ path, reportCount, skippedRows }) => {
+  const reports = await loadRecordings(paths, ({ path, reportCount, skippedRows }) => {
     const skipped = skippedRows > 0 ? ` (malformed rows skipped: ${grouped(skippedRows)})` : '';
     console.error(`Read ${grouped(reportCount)} reports from ${path}${skipped}`);
   });

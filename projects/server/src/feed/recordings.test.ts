@@ -42,6 +42,7 @@ it.each([
   ['empty', '\n', /empty: the file is empty/],
   ['text', 'invalid api key', /text: expected a readsb trace or snapshot/],
   ['other', '{"photos":[]}', /other: Not a readsb snapshot/],
+  ['quoted', trace('aaaaaa', '1', '2'), /quoted: every row is malformed/],
   ['cut-line', `${trace('aaaaaa', 1)}\n{"icao":`, /cut-line: line 2: .*JSON/],
   ['cut-gzip', gzipSync(trace('aaaaaa', 1)).subarray(0, 30), /cut-gzip: unexpected end of file/],
 ])('names the file and the cause: %s', async (name, content, message) => {

@@ -3,6 +3,7 @@ import { gunzipSync } from 'node:zlib';
 import { TICK_S } from '@oddtrack/shared';
 import type { Report, ReportBatch } from '../detector/report';
 import { isRecord } from './fields';
+import { ReportLog } from './reportLog';
 import { parseSnapshot } from './snapshot';
 import { parseTrace } from './trace';
 
@@ -20,34 +21,33 @@ interface Parsed {
 }
 
 /** Reads traces and snapshots, one a file or one a line, gzipped or not, in the order they were heard. */
-export async function readRecordings(
+export async function loadRecordings(
   paths: string[],
   onProgress?: (file: FileRead) => void,
-): Promise<Report[]> {
-  // Many reports share a moment, so sorting the moments is far cheaper than sorting the reports.
-  const byMoment = new Map<number, Report[]>();
+): Promise<ReportLog> {
+  const log = new ReportLog();
   for (const path of paths) {
     const file = { path, reportCount: 0, skippedRows: 0 };
     try {
       for (const { reports, skippedRows } of parseFile(await readText(path))) {
-        for (const report of reports) {
-          const peers = byMoment.get(report.heardAt);
-          if (peers) peers.push(report);
-          else byMoment.set(report.heardAt, [report]);
-        }
+        for (const report of reports) log.add(report);
         file.reportCount += reports.length;
         file.skippedRows += skippedRows;
+      }
+      if (file.reportCount === 0 && file.skippedRows > 0) {
+        throw new Error('every row is malformed: times and positions must be numbers');
       }
     } catch (cause) {
       throw inContext(`Cannot read ${path}`, cause);
     }
     onProgress?.(file);
   }
-  const merged: Report[] = [];
-  for (const moment of Float64Array.from(byMoment.keys()).sort()) {
-    byMoment.get(moment)?.forEach((report) => merged.push(report));
-  }
-  return merged;
+  return log;
+}
+
+/** The same as an array, which takes several times the memory. */
+export async function readRecordings(...args: Parameters<typeof loadRecordings>): Promise<Report[]> {
+  return [...(await loadRecordings(...args))];
 }
 
 /** Deals reports in time order into the ticks that would have served them. Empty ticks are left out. */
@@ -78,7 +78,10 @@ function* parseFile(text: string): Iterable<Parsed> {
     throw new Error('expected a readsb trace or snapshot: a JSON object in UTF-8');
   // Within one JSON value, an object never follows another without a comma.
   const secondLine = lines.filter(Boolean)[1];
-  if (!firstLine.endsWith('}') || !secondLine?.startsWith('{')) return yield parseDocument(text);
+  if (!firstLine.endsWith('}') || !secondLine?.startsWith('{')) {
+    yield parseDocument(text);
+    return;
+  }
   for (const [index, line] of lines.entries()) {
     try {
       if (line) yield parseDocument(line);

@@ -17,7 +17,7 @@ export interface AircraftType extends Required<TypeTraits> {
   surveillance: boolean;
 }
 
-const TANKERS = 'K35R K35E KC46 IL78'.split(' ');
+const TANKERS = 'K35R K35E C135 KC46 IL78'.split(' ');
 const SURVEILLANCE = 'E3TF E3CF E737 E767 E2 E6 A50 R135 W135 P8 P3 P1 ATLA U2 Q4 Q9 Q1 HRON BTB2'.split(' ');
 
 /** Civil designators that also cover a military conversion. */

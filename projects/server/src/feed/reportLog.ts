@@ -1,0 +1,98 @@
+import { TICK_S } from '@oddtrack/shared';
+import type { Report } from '../detector/report';
+
+const FIGURES_PER_REPORT = 8;
+
+interface Tick {
+  /** The values that change with every report, with NaN for null. */
+  figures: number[];
+  /** For each report, one that has the same remaining values. */
+  likenesses: Report[];
+}
+
+/**
+ * Takes reports in any order, and gives them back in the order they were heard.
+ * It holds them packed, since a million live objects cost more to collect and to visit than to parse.
+ */
+export class ReportLog implements Iterable<Report> {
+  size = 0;
+  private readonly ticks = new Map<number, Tick>();
+  private likeness: Report | undefined;
+
+  add(report: Report): void {
+    const key = Math.floor(report.heardAt / TICK_S);
+    let tick = this.ticks.get(key);
+    if (!tick) {
+      tick = { figures: [], likenesses: [] };
+      this.ticks.set(key, tick);
+    }
+    if (!this.likeness || !differOnlyInFigures(this.likeness, report)) this.likeness = report;
+    const { heardAt, t, lat, lon, altFt, gsKt, trackDeg, vsFpm } = report;
+    tick.figures.push(
+      heardAt,
+      t,
+      lat ?? NaN,
+      lon ?? NaN,
+      altFt ?? NaN,
+      gsKt ?? NaN,
+      trackDeg ?? NaN,
+      vsFpm ?? NaN,
+    );
+    tick.likenesses.push(this.likeness);
+    this.size += 1;
+  }
+
+  *[Symbol.iterator](): Iterator<Report> {
+    for (const [, { figures, likenesses }] of [...this.ticks].sort(([a], [b]) => a - b)) {
+      yield* likenesses
+        .map((likeness, index) => unpack(likeness, figures, index * FIGURES_PER_REPORT))
+        .sort((a, b) => a.heardAt - b.heardAt);
+    }
+  }
+}
+
+function differOnlyInFigures(a: Report, b: Report): boolean {
+  return (
+    a.icao24 === b.icao24 &&
+    a.altIsGeometric === b.altIsGeometric &&
+    a.onGround === b.onGround &&
+    a.qnhHpa === b.qnhHpa &&
+    a.squawk === b.squawk &&
+    a.callsign === b.callsign &&
+    a.emitter === b.emitter &&
+    a.positionSource === b.positionSource &&
+    a.gpsLost === b.gpsLost &&
+    a.registration === b.registration &&
+    a.typeCode === b.typeCode &&
+    a.flaggedMilitary === b.flaggedMilitary &&
+    a.sourceId === b.sourceId
+  );
+}
+
+const knownOrNull = (figure = NaN) => (Number.isNaN(figure) ? null : figure);
+
+function unpack(likeness: Report, figures: number[], start: number): Report {
+  return {
+    icao24: likeness.icao24,
+    t: figures[start + 1] ?? NaN,
+    heardAt: figures[start] ?? NaN,
+    lat: knownOrNull(figures[start + 2]),
+    lon: knownOrNull(figures[start + 3]),
+    altFt: knownOrNull(figures[start + 4]),
+    altIsGeometric: likeness.altIsGeometric,
+    onGround: likeness.onGround,
+    gsKt: knownOrNull(figures[start + 5]),
+    trackDeg: knownOrNull(figures[start + 6]),
+    vsFpm: knownOrNull(figures[start + 7]),
+    qnhHpa: likeness.qnhHpa,
+    squawk: likeness.squawk,
+    callsign: likeness.callsign,
+    emitter: likeness.emitter,
+    positionSource: likeness.positionSource,
+    gpsLost: likeness.gpsLost,
+    registration: likeness.registration,
+    typeCode: likeness.typeCode,
+    flaggedMilitary: likeness.flaggedMilitary,
+    sourceId: likeness.sourceId,
+  };
+}
