@@ -54,7 +54,9 @@ export function profileOf(identity: Identity): Profile {
   const { aircraft, flightNumber, type, military, onAirlineService } = identifyAircraft(identity);
   const emits = (categories: string[]) => emitter !== null && categories.includes(emitter);
   const canLinger = type ? LINGERING_AIRFRAMES.includes(type.airframe) : emits(LINGERING_EMITTERS);
-  const isSmall = type ? type.light : emits(LIGHT_EMITTERS) || (emits(HEAVIER_EMITTERS) ? false : null);
+  const isSmall = type
+    ? type.light && type.engine !== 'jet'
+    : emits(LIGHT_EMITTERS) || (emits(HEAVIER_EMITTERS) ? false : null);
   const isJet = type?.engine === 'jet' && !canLinger;
   return {
     icao24,

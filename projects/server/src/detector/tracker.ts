@@ -1,6 +1,6 @@
 import { MINUTE_S } from '@oddtrack/shared';
 import { couldHaveHeard, noteSource, type Coverage } from './coverage';
-import { landingDueAt } from './legs/arrival';
+import { landingDueAt, landingOfLost } from './legs/arrival';
 import { beginDeparture } from './legs/departure';
 import { pinOf, startLeg, type Leg } from './legs/leg';
 import type { LegKeeper } from './legs/legKeeper';
@@ -29,7 +29,8 @@ export class Tracker {
   constructor(private readonly keeper: LegKeeper) {}
 
   take(report: Report): void {
-    if (isVehicleOrBeacon(report)) return;
+    // Feeds serve a satellite fix for half an hour, long after it could keep a leg alive.
+    if (isVehicleOrBeacon(report) || report.heardAt - report.t >= LOST_AFTER_S) return;
     let target = this.targets.get(report.icao24);
     if (target && target.dueAt <= report.heardAt) this.runDueOf(target, report.heardAt);
     if (hasPosition(report)) {
@@ -53,7 +54,7 @@ export class Tracker {
   private takeFix(target: Target, fix: Fix, report: Report): void {
     this.identify(target, fix, report);
     if (!target.leg?.live) {
-      if (fix.onGround) this.dropLeg(target, report.heardAt);
+      if (fix.onGround) this.settleLostLeg(target, fix, report.heardAt);
       else if (fix.position !== 'missing' && isFlying(fix, target.profile)) this.openLeg(target, fix, report);
     }
     const { leg } = target;
@@ -95,6 +96,12 @@ export class Tracker {
     target.stood = target.presumedLandedAt = null;
   }
 
+  private settleLostLeg(target: Target, ground: Fix, atS: number): void {
+    const landing = target.leg && landingOfLost(target.leg, ground);
+    if (target.leg && landing) this.keeper.land(target.leg, landing, atS);
+    this.dropLeg(target, atS);
+  }
+
   private dropLeg(target: Target, atS: number): void {
     const { leg } = target;
     if (!leg) return;
@@ -125,7 +132,7 @@ export class Tracker {
     if (!live) return;
     const lostAt = leg.lastSeen + LOST_AFTER_S;
     if (live.arrival && landingDueAt(leg) <= nowS && couldHaveHeard(this.coverage, leg, live)) {
-      this.keeper.land(leg, live, live.arrival, landingDueAt(leg));
+      this.keeper.land(leg, live.arrival, landingDueAt(leg));
     } else if (lostAt <= nowS) this.keeper.lose(leg, live, lostAt);
   }
 }

@@ -1,8 +1,9 @@
-import { MINUTE_S } from '@oddtrack/shared';
+import { distanceKm, MINUTE_S, TRACK_GAP_S } from '@oddtrack/shared';
 import { airfieldAt } from '../track/airfields';
 import type { Fix } from '../track/fix';
 import type { Sample } from '../track/sample';
-import { pinOf, type Landing, type Leg, type LiveTrack } from './leg';
+import { kmFlown } from '../track/units';
+import { pinOf, type Landing, type Leg, type LiveTrack, type Pin } from './leg';
 
 /** A touch-and-go is off the ground again sooner. Away from airports, a ground flag needs longer to be believed. */
 const ROLL_OUT_S = 30;
@@ -10,6 +11,8 @@ const OFF_AIRPORT_S = MINUTE_S;
 /** After this much silence on final, a go-around would have climbed back into reception. */
 const SILENCE_ON_FINAL_S = 5 * MINUTE_S;
 const SILENCE_ON_GROUND_S = 2 * MINUTE_S;
+
+const UNSEEN_APPROACH_KM = 60;
 
 /** Low, slow, descending and close. A glide path is at 1,700 ft this far out. */
 const FINAL_HEIGHT_FT = 2_000;
@@ -22,14 +25,27 @@ const CLIMB_STEP_FT = 75;
 const CIRCUIT_HEIGHT_FT = 800;
 const CIRCUIT_KT = 120;
 
-/** Follows the wheels. Returns the landing once the aircraft has stayed down. */
+/** An aircraft first heard again while taxiing has been down for a while, and that is no time in the air. */
+function landingAt(ground: Fix, lastAloft: Pin): Landing {
+  const reachedAt = lastAloft.t + TRACK_GAP_S + distanceKm(lastAloft, ground) / kmFlown(CIRCUIT_KT, 1);
+  const pin = pinOf({ ...ground, t: Math.min(ground.t, reachedAt) });
+  return { ...pin, airportIcao: airfieldAt(ground)?.airport.icao ?? null, inferred: false };
+}
+
+/** The landing of a leg that was lost on its way down, and has now turned up on the ground close by. */
+export function landingOfLost({ vanished, lastSeen }: Leg, ground: Fix): Landing | null {
+  if (!vanished?.arriving || distanceKm(vanished, ground) > UNSEEN_APPROACH_KM) return null;
+  return { ...landingAt(ground, { ...vanished, t: lastSeen }), t: lastSeen, inferred: true };
+}
+
+/** Follows the wheels, before the fix is resampled. Returns the landing once the aircraft has stayed down. */
 export function followTouchdown(live: LiveTrack, fix: Fix): Landing | null {
   if (!fix.onGround) {
     if (live.arrival && !live.arrival.inferred) live.arrival = null;
     return null;
   }
   if (!live.arrival || live.arrival.inferred) {
-    live.arrival = { ...pinOf(fix), airportIcao: airfieldAt(fix)?.airport.icao ?? null, inferred: false };
+    live.arrival = landingAt(fix, live.resampler.last);
   }
   const neededS = live.arrival.airportIcao === null ? OFF_AIRPORT_S : ROLL_OUT_S;
   return fix.t - live.arrival.t >= neededS ? live.arrival : null;

@@ -59,17 +59,17 @@ export class LegKeeper {
     if (fix.altFt !== null && report.altIsGeometric) live.geometricAt = t;
 
     const ledger = this.ledgerFor(leg, report.heardAt);
+    const landing = followTouchdown(live, fix);
     while (nextSample(live.resampler, fix, this.sample)) this.followSample(leg, live, this.sample, ledger);
     if (leg.profile.isAirframe) runOnFix(live.ruleStates, fix, ledger);
-    const landing = followTouchdown(live, fix);
-    if (landing) this.land(leg, live, landing, report.heardAt);
+    if (landing) this.land(leg, landing, report.heardAt);
   }
 
-  land(leg: Leg, live: LiveTrack, landing: Landing, atS: number): void {
+  land(leg: Leg, landing: Landing, atS: number): void {
     leg.status = 'landed';
     leg.landing = landing;
     const ledger = this.ledgerFor(leg, atS);
-    if (leg.profile.isAirframe) runOnLanding(live.ruleStates, landing, ledger);
+    if (leg.profile.isAirframe) runOnLanding(leg.live?.ruleStates ?? startRuleStates(), landing, ledger);
     ledger.runDue(Infinity);
     this.close(leg, atS);
   }

@@ -111,7 +111,11 @@ export const hold: Rule<Circling> = {
     if (!marks) return null;
 
     const circling = state?.marks === marks ? state : { marks, stay: null };
-    if (circling.stay && !staysInside(circling.stay, marks, sample)) return null;
+    if (circling.stay && !staysInside(circling.stay, marks, sample)) {
+      if (circling.stay.turnedDeg >= MIN_TURNED_DEG) return null;
+      // A wide entry may be all that does not fit.
+      circling.stay = null;
+    }
     circling.stay ??= findStay(marks, sample, ledger);
     const { stay } = circling;
     if (stay && marks.some((mark) => mark.t >= stay.pin.t && closesLoop(mark, sample))) {

@@ -12,6 +12,8 @@ const { minDurationS } = THRESHOLDS.on_station;
 const REVERSAL_DEG = 150;
 /** The longest leg, with the turns at its ends. */
 const MAX_SPAN_KM = 190;
+/** A turn bulges this far past the point where it counts as a reversal. */
+const TURN_KM = 8;
 /** Turning points wander by this much from lap to lap. */
 const SAME_END_KM = 50;
 /** A turn is over after this long straight, since coarse positions show one in fits and starts. */
@@ -107,9 +109,10 @@ export const onStation: Rule<Patrol> = {
     const [last, beforeLast] = patrol.ends.toReversed();
     if (!last) return patrol;
     if (distanceKm(patrol.start?.pin ?? last.at, sample) > MAX_SPAN_KM) return null;
-    // Beyond the far end of its pattern, the aircraft may be on its way home.
+    // Outside its pattern, the aircraft may be on its way home.
     const start = patrol.start ?? beforeLast?.start;
-    if (start && distanceKm(last.at, sample) <= patrol.spanKm) report(start, patrol, sample, ledger);
+    const isInside = patrol.ends.every(({ at }) => distanceKm(at, sample) <= patrol.spanKm + TURN_KM);
+    if (start && isInside) report(start, patrol, sample, ledger);
     return patrol;
   },
 };

@@ -126,8 +126,8 @@ function cleanPosition(cleaner: Cleaner, report: Report & LatLon, profile: Profi
 }
 
 function isAnotherAircraft(cleaner: Cleaner, report: Report, { callsign }: Profile): boolean {
-  if (report.callsign !== null && callsign !== null) return report.callsign !== callsign;
-  return report.t - cleaner.position.t <= TRACK_ALIVE_S;
+  const hasOtherCallsign = report.callsign !== null && callsign !== null && report.callsign !== callsign;
+  return hasOtherCallsign || report.t - cleaner.position.t <= TRACK_ALIVE_S;
 }
 
 function cleanMotion(cleaner: Cleaner, report: Report, silentS: number, fix: Fix): void {
