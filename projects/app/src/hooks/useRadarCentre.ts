@@ -1,4 +1,4 @@
-import { useTransition } from 'react';
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useStored } from '../store';
 import { settingsChanged, type SavedAirport } from '../store/settings';
@@ -9,11 +9,13 @@ export function useRadarCentre() {
   const dispatch = useDispatch();
   const airport = useStored((state) => state.settings.radarAirport);
   const { whereabouts, ask } = useWhereabouts(airport === null);
-  const [asking, startAsking] = useTransition();
+  const [asking, setAsking] = useState(false);
 
   function centreOn(radarAirport: SavedAirport | null) {
     dispatch(settingsChanged({ radarAirport }));
-    if (radarAirport === null) startAsking(async () => void (await ask()));
+    if (radarAirport !== null) return;
+    setAsking(true);
+    void ask().then(() => setAsking(false));
   }
 
   return {

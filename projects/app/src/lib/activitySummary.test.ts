@@ -1,4 +1,4 @@
-import { againstUsual, eventGroups } from './activitySummary';
+import { againstUsual, eventGroups, unlistedCount } from './activitySummary';
 import { airportClock } from './airportClock';
 
 it.each([
@@ -22,6 +22,12 @@ it('lists an event once, though it is in both the episode and the last hour', ()
     { title: 'episode.all', data: [earlier] },
   ]);
   expect(eventGroups({ events: [], episode: null })).toEqual([]);
+});
+
+it('counts the events of an episode that the reply left out', () => {
+  const event = { ruleId: 'airport_cluster', facts: { eventIds: ['a', 'b', 'c'] } };
+  expect(unlistedCount({ episode: { event, events: [{ id: 'c' }] } })).toBe(2);
+  expect(unlistedCount({ episode: null })).toBe(0);
 });
 
 it('tells the airport’s own time, or UTC where the phone does not know its zone', () => {

@@ -30,3 +30,10 @@ export function eventGroups({ events, episode }: AirportActivity): EventGroup[] 
 export function totalOf({ holds, goArounds }: Counts): number {
   return holds + goArounds;
 }
+
+/** How many of the episode's events lie before the user's window, or beyond what one reply holds. */
+export function unlistedCount({ episode }: AirportActivity): number {
+  return episode?.event.ruleId === 'airport_cluster'
+    ? episode.event.facts.eventIds.length - episode.events.length
+    : 0;
+}

@@ -1,10 +1,9 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Radar from 'lucide-react-native/icons/radar';
 import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { ActivityOverview } from '../components/airport/ActivityOverview';
-import { ActivityRow } from '../components/airport/ActivityRow';
+import { ActivityList } from '../components/airport/ActivityList';
 import { OfflineBanner } from '../components/connection/OfflineBanner';
 import { StaleBanner } from '../components/connection/StaleBanner';
 import { UnreachableNotice } from '../components/connection/UnreachableNotice';
@@ -12,10 +11,8 @@ import { IconButton } from '../components/ui/IconButton';
 import { Notice } from '../components/ui/Notice';
 import { Screen } from '../components/ui/Screen';
 import { Spinner } from '../components/ui/Spinner';
-import { Text } from '../components/ui/Text';
 import { useAirportActivity } from '../hooks/queries/useAirportActivity';
 import { useIsUnreachable } from '../hooks/queries/useIsUnreachable';
-import { eventGroups } from '../lib/activitySummary';
 import type { StackScreenProps } from '../navigation/types';
 import { isFinalRefusal } from '../services/api/queryClient';
 import { savedAirportSchema, settingsChanged } from '../store/settings';
@@ -60,24 +57,9 @@ export function AirportActivityScreen({ route, navigation }: StackScreenProps<'A
       ) : (
         <StaleBanner freshness={activity.freshness} style={styles.banner} />
       )}
-      <SectionList
-        sections={eventGroups(activity)}
-        stickySectionHeadersEnabled={false}
-        ListHeaderComponent={<ActivityOverview activity={activity} episodeWanted={eventId !== undefined} />}
-        renderSectionHeader={({ section }) => (
-          <Text role="heading" variant="headline" style={styles.group}>
-            {t(section.title)}
-          </Text>
-        )}
-        renderItem={({ item }) => <ActivityRow event={item} outdated={outdated} />}
-        contentContainerStyle={styles.content}
-      />
+      <ActivityList activity={activity} episodeWanted={eventId !== undefined} outdated={outdated} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  banner: { marginHorizontal: GUTTER, marginBottom: 10 },
-  content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
-  group: { marginTop: 22, marginBottom: 10 },
-});
+const styles = StyleSheet.create({ banner: { marginHorizontal: GUTTER, marginBottom: 10 } });

@@ -1,10 +1,9 @@
 import type { AirportActivity } from '@oddtrack/shared';
 import { countryName } from '@oddtrack/shared/reference/countries';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { airportClock } from '../../lib/airportClock';
+import type { AirportClock } from '../../lib/airportClock';
 import { Banner } from '../ui/Banner';
 import { Text } from '../ui/Text';
 import { DayChart } from './DayChart';
@@ -12,17 +11,16 @@ import { EpisodeHeading } from './EpisodeHeading';
 import { LastHour } from './LastHour';
 import { TracksMap } from './TracksMap';
 
-/** All that stands above the list. The one map belongs to the episode where there is one, and else to the last hour. */
-export function ActivityOverview({
-  activity,
-  episodeWanted,
-}: {
+interface Props {
   activity: AirportActivity;
+  clock: AirportClock;
   episodeWanted: boolean;
-}) {
+}
+
+/** All that stands above the list. The one map belongs to the episode where there is one, and else to the last hour. */
+export function ActivityOverview({ activity, clock, episodeWanted }: Props) {
   const { t } = useTranslation('airport');
   const { airport, episode, tracks } = activity;
-  const clock = useMemo(() => airportClock(airport.timeZone), [airport.timeZone]);
   const { events } = episode ?? activity;
   const map = tracks.length > 0 && <TracksMap airport={airport} events={events} tracks={tracks} />;
 
@@ -45,7 +43,7 @@ export function ActivityOverview({
       )}
       <View style={styles.part}>
         <LastHour lastHour={activity.lastHour} usual={activity.usual} />
-        {activity.events.length === 0 && (
+        {events.length === 0 && (
           <Text variant="caption" tone="muted">
             {t('lastHour.none')}
           </Text>

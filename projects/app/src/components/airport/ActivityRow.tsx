@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOpenEvent } from '../../hooks/useOpenEvent';
 import { useWording } from '../../hooks/useWording';
+import type { AirportClock } from '../../lib/airportClock';
 import { identityLine } from '../../lib/flightNames';
 import { useColors } from '../../theme/useTheme';
 import { TimeAgo } from '../event/TimeAgo';
@@ -13,19 +14,21 @@ import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 
-/** A hold or go-around, without the place that the whole screen is about. */
-export const ActivityRow = memo(function ActivityRow({
-  event,
-  outdated,
-}: {
+interface Props {
   event: FlightEvent;
   outdated: boolean;
-}) {
+  /** Tells the time of day, for events so old that they would all be equally long ago. */
+  clock?: AirportClock;
+}
+
+/** A hold or go-around, without the place that the whole screen is about. */
+export const ActivityRow = memo(function ActivityRow({ event, outdated, clock }: Props) {
   const { t } = useTranslation(['airport', 'common']);
   const colors = useColors();
   const wording = useWording();
   const openEvent = useOpenEvent();
   const { flight } = event;
+  const listedAt = event.confirmedAt ?? event.eventTime;
   const wentAround = event.ruleId === 'go_around';
   const Icon = wentAround ? PlaneTakeoff : Repeat;
   const runway = wentAround && event.facts.runway;
@@ -46,7 +49,13 @@ export const ActivityRow = memo(function ActivityRow({
           </Text>
           {flight?.status === 'airborne' && !outdated && <Badge tone="live" label={t('common:badge.live')} />}
           <View style={styles.when}>
-            <TimeAgo epochS={event.confirmedAt ?? event.eventTime} />
+            {clock ? (
+              <Text variant="caption" tone="muted">
+                {clock.time(listedAt)}
+              </Text>
+            ) : (
+              <TimeAgo epochS={listedAt} />
+            )}
           </View>
         </View>
         <Text variant="caption" tone="muted">

@@ -26,7 +26,7 @@ export function LegCard({ flight, outdated }: { flight: Flight; outdated: boolea
   const wording = useWording();
   const navigation = useNavigation();
   const { aircraft, flightNumber, firstSeen, lastSeen } = flight;
-  const airborne = flight.status === 'airborne';
+  const seenWhole = flight.origin !== null && flight.status === 'landed';
   const [name, ...details] = [
     [flightNumber, aircraft.operator].filter(Boolean).join(' · '),
     identityLine(flight),
@@ -45,9 +45,8 @@ export function LegCard({ flight, outdated }: { flight: Flight; outdated: boolea
           <View style={styles.heading}>
             <AircraftSilhouette silhouette={aircraft.silhouette} size={32} color={colors.accent} />
           </View>
-          {airborne ? (
-            !outdated && <Badge tone="live" label={t('badge.live')} />
-          ) : (
+          {flight.status === 'airborne' && !outdated && <Badge tone="live" label={t('badge.live')} />}
+          {seenWhole && (
             <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.2}>
               {wording.duration(lastSeen - firstSeen)}
             </Text>

@@ -13,7 +13,13 @@ export function LegEndColumn({ end, side }: { end: LegEnd; side: 'left' | 'right
   const aligned = side === 'right' && styles.rightText;
   return (
     <View style={[styles.column, side === 'right' && styles.rightColumn]}>
-      <Text aria-hidden={!airport} variant="title" tone={airport ? 'text' : 'muted'} numberOfLines={1}>
+      <Text
+        aria-hidden={!airport}
+        variant="title"
+        tone={airport ? 'text' : 'muted'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {airport ? (airport.iata ?? airport.icao) : NO_CODE}
       </Text>
       <Text variant="caption" tone="muted" style={[styles.place, aligned]}>

@@ -15,6 +15,8 @@ export const airport = {
     gone: 'That episode is no longer available. This is the airport now.',
     earlier: 'Earlier in this episode',
     all: 'In this episode',
+    unlisted_one: '1 earlier event is not listed.',
+    unlisted_other: '{{count}} earlier events are not listed.',
   },
   map: {
     label: 'Map of the tracks around {{name}}',
@@ -31,7 +33,7 @@ export const airport = {
     quieter: 'Quieter than usual',
     ordinary: 'About as usual',
     list: 'In the last hour',
-    none: 'New ones appear here once they are confirmed.',
+    none: 'Each hold or go-around appears here once it is confirmed.',
   },
   chart: {
     title: 'Last 24 hours',

@@ -34,7 +34,7 @@ export const radar = {
   emergency: 'Emergency code',
   nearest: 'Nearest',
   nearestFirst: '{{summary}}, nearest first',
-  empty: 'Coverage depends on volunteer receivers. Aircraft appear here as soon as one is heard.',
+  empty: 'Coverage depends on volunteer receivers. Aircraft appear here as soon as they are heard.',
   squawk: 'Squawk {{code}}',
   climbing: 'Climbing',
   descending: 'Descending',
