@@ -1,3 +1,4 @@
+import { newInstall } from '@oddtrack/server/test-utils/installs';
 import { DAY_S, eventIdOf, flightIdOf } from '@oddtrack/shared';
 import { findEvent, openEvent } from './support/flightDetail';
 import { expect, test } from './support/test';
@@ -29,6 +30,32 @@ test('an expired or unknown link explains itself', async ({ page, controls, allo
   await expect(page.getByRole('heading', { name: 'We can’t find that' })).toBeVisible();
   await page.getByRole('button', { name: 'Go to the feed' }).click();
   await expect(page.getByRole('tab', { name: 'Feed' })).toBeVisible();
+});
+
+test('a subscriber’s link to an old event offers Pro, and opens once it is bought', async ({
+  page,
+  request,
+  allowConsoleError,
+}) => {
+  allowConsoleError(/status of 403/);
+  const { id: account, headers } = newInstall();
+  const post = async (path, data, more) =>
+    (await request.post(path, { data, headers: { ...headers, ...more } })).json();
+  const { receipt } = await post('/store/purchase', { account, plan: 'monthly' });
+  const { token } = await post('/api/entitlement', { receipt });
+  const { events } = await post(
+    '/api/feed',
+    { filter: { ruleIds: ['squawk'] } },
+    { authorization: `Bearer ${token.jwt}` },
+  );
+  const oldest = events.at(-1);
+
+  await page.goto(`/event/${oldest.id}`);
+  await expect(page.getByRole('heading', { name: 'This one is in Pro' })).toBeVisible();
+  await page.getByRole('button', { name: 'See Pro' }).click();
+  await page.getByRole('button', { name: /^Subscribe for/ }).click();
+  await expect(page.getByRole('heading', { name: oldest.headline })).toBeVisible();
+  await expect(page.getByTestId('event-pin')).toBeInViewport();
 });
 
 test('a cluster’s link leads on to its airport', async ({ page, api }) => {

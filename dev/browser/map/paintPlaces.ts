@@ -13,6 +13,7 @@ const APRON_KM = 0.7;
 const RUNWAY_KM = 0.06;
 /** The share of a town's reach that is drawn as built up. */
 const BUILT_UP_SHARE = 0.3;
+const MIN_BUILT_UP_PX = 12;
 const MAX_TOWNS = 120;
 const NAME_GAP_PX = 22;
 const LABEL_CLEARANCE_PX = { x: 30, y: 44 };
@@ -47,6 +48,7 @@ function besideRunways({ pen, xOf, yOf }: Chart, airport: Airport): [x: number, 
 
 function paintBuiltUpArea({ pen, colors, pxPerKm, xOf, yOf }: Chart, { lat, lon }: LatLon, radiusKm: number) {
   const [x, y, radius] = [xOf(lon), yOf(lat), radiusKm * pxPerKm];
+  if (radius < MIN_BUILT_UP_PX) return;
   const haze = pen.createRadialGradient(x, y, radius / 2, x, y, radius);
   haze.addColorStop(0, colors.town);
   haze.addColorStop(1, `${colors.town}00`);

@@ -22,7 +22,7 @@ export interface MapRoom {
 }
 
 /** Room around the track. The event's pin stands above its point. */
-const FRAMING_MARGIN: Insets = { top: 52, right: 40, bottom: 20, left: 40 };
+const FRAMING_MARGIN: Insets = { top: 52, right: 40, bottom: 34, left: 40 };
 /** The map follows an aircraft that comes closer than this to an edge. */
 const SIGHT_MARGIN: Insets = { top: 12, right: 12, bottom: 0, left: 12 };
 
@@ -46,7 +46,7 @@ export function useReplayCamera({ track, event, scope, stretch, endsLive, playba
 
   function frameSubject() {
     const view = { width: screen.width, height: screen.height - coveredHeight };
-    const points = [...subjectOf(track, stretch, endsLive), ...(event ? [event] : [])];
+    const points = subjectOf(track, stretch, endsLive, event);
     return { request, view, coveredHeight, frame: frameAround(points, view, insetsOf(room, FRAMING_MARGIN)) };
   }
   const [camera, setCamera] = useState(frameSubject);

@@ -1,6 +1,7 @@
 import { Fragment, memo, useEffect, useRef, useState } from 'react';
 import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import MapView, { Polyline, type Region } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 import {
   DASH_PATTERN,
   LINE_WIDTH,
@@ -36,6 +37,8 @@ export function NativeMap({
   onSettled,
 }: MapViewProps) {
   const scheme = useScheme();
+  // Whatever is laid over a backdrop changes at once, so the backdrop does too.
+  const glides = !useReducedMotion() && interactive;
   const map = useRef<MapView>(null);
   const hasFramed = useRef(false);
   const [isLoaded, setIsLoaded] = useState(false);
@@ -47,11 +50,11 @@ export function NativeMap({
     if (!isReady) return;
     // A command can overtake the props of its own render, and the padding has to arrive first.
     const request = requestAnimationFrame(() => {
-      map.current?.animateToRegion(regionOf(frame), interactive && hasFramed.current ? REFRAME_MS : 0);
+      map.current?.animateToRegion(regionOf(frame), glides && hasFramed.current ? REFRAME_MS : 0);
       hasFramed.current = true;
     });
     return () => cancelAnimationFrame(request);
-  }, [isReady, frame, interactive]);
+  }, [isReady, frame, glides]);
 
   // On Android the library loses track of its children when one is inserted between others, so they are replaced together.
   const contents = [

@@ -35,7 +35,7 @@ export const ProfileGraph = memo(function ProfileGraph({ track, stretch, event, 
     const [left, right] = [shareOf(stretch, windowStart) * width, shareOf(stretch, windowEnd) * width];
     const shadeWidth = Math.max(MIN_SHADE_WIDTH, right - left);
     const box = { x: (left + right - shadeWidth) / 2, width: shadeWidth, height, rx: 3 };
-    return <Rect testID="evidence-stretch" {...box} fill={colors.family[family]} fillOpacity={0.13} />;
+    return <Rect testID="evidence-stretch" {...box} fill={colors.family[family]} fillOpacity={0.11} />;
   }
 
   return (
@@ -47,9 +47,10 @@ export const ProfileGraph = memo(function ProfileGraph({ track, stretch, event, 
       </Defs>
       {event && shade(event)}
       <Line x2={width} y1={mainHeight} y2={mainHeight} stroke={colors.border} />
-      <Line x2={width} y1={profile.levelY} y2={profile.levelY} stroke={colors.border} />
-      <Path d={profile.altitudeArea} fill={`url(#${rampId})`} fillOpacity={0.22} />
+      <Line x2={width} y1={profile.levelY} y2={profile.levelY} stroke={colors.muted} strokeOpacity={0.35} />
+      <Path d={profile.altitudeArea} fill={`url(#${rampId})`} fillOpacity={0.18} />
       <Path d={profile.rateArea} fill={colors.muted} fillOpacity={0.6} />
+      <Path d={profile.gapLine} stroke={colors.muted} strokeDasharray={[2, 4]} {...STROKED} />
       <Path d={profile.speedLine} stroke={colors.accent} strokeWidth={1.25} {...STROKED} />
       <Path d={profile.altitudeLine} stroke={`url(#${rampId})`} strokeWidth={2.25} {...STROKED} />
     </Svg>

@@ -49,6 +49,7 @@ export function Readouts({ track, playback }: { track: TrackPoint[]; playback: P
         value={gsKt === null ? null : wording.speed(gsKt)}
         keyColor={colors.accent}
         shape="line"
+        wide
       />
       <Readout
         testID="readout-vertical-rate"

@@ -42,7 +42,8 @@ export function ScrubberSlider({
     <View
       testID="scrubber"
       accessible
-      role="slider"
+      // `role="slider"` would not make it adjustable on iOS.
+      accessibilityRole="adjustable"
       tabIndex={0}
       aria-label={t('replay.scrubber')}
       aria-valuemin={0}

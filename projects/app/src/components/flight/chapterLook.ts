@@ -15,6 +15,7 @@ const ICONS: Partial<Record<Chapter['kind'], LucideIcon>> = {
 
 /** A chapter looks the same in the story, on the scrubber and on the map. */
 export function chapterLook({ kind, event }: Chapter, colors: Palette): { icon: LucideIcon; color: string } {
-  if (event) return { icon: FAMILY_ICONS[event.family], color: colors.family[event.family] };
-  return { icon: ICONS[kind] ?? RadioTower, color: colors.muted };
+  if (!event) return { icon: ICONS[kind] ?? RadioTower, color: colors.muted };
+  const color = event.routineReason === null ? colors.family[event.family] : colors.muted;
+  return { icon: FAMILY_ICONS[event.family], color };
 }

@@ -52,5 +52,5 @@ const useStyles = themedStyles((colors) => ({
   },
   band: { minWidth: 26, gap: 1 },
   swatch: { height: 4, borderRadius: 2 },
-  floor: { fontSize: 10, letterSpacing: 0 },
+  floor: { fontSize: 10, letterSpacing: 0, paddingRight: 2 },
 }));

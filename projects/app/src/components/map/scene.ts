@@ -18,7 +18,7 @@ export interface MapPin extends LatLon {
   label: string;
   color: string;
   icon?: LucideIcon;
-  /** An airport's code, shown in place of the icon. */
+  /** An airport's code, which hangs under the point. */
   code?: string;
   /** The event that the map is about. It stands above its point, where other pins sit on theirs. */
   featured?: boolean;

@@ -32,7 +32,7 @@ export function momentAt(track: TrackPoint[], timeS: number): Moment {
     ...position,
     altFt: blend('altFt'),
     gsKt: blend('gsKt'),
-    vsFpm: blend('vsFpm'),
+    vsFpm: nearer.onGround ? 0 : blend('vsFpm'),
     onGround: nearer.onGround,
     headingDeg: (courseDeg + share * turnDeg + 360) % 360,
     inGap: false,

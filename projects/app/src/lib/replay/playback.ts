@@ -1,4 +1,4 @@
-import { clampTo, type Stretch } from './stretch';
+import { clampTo, shareOf, type Stretch } from './stretch';
 
 export const REPLAY_SPEEDS = [1, 4, 16] as const;
 
@@ -10,6 +10,8 @@ export interface PlaybackState {
 
 /** Frames stop while the app is in the background, and that time is not played. */
 const MAX_FRAME_MS = 250;
+/** An event at the landing leaves only the roll-out ahead, so from this share of the stretch on, Play starts over. */
+const START_OVER_FROM = 0.97;
 
 /**
  * The playhead. It changes every frame, so it lives outside React and only its subscribers render.
@@ -50,7 +52,7 @@ export function createPlayback(startAt: number | 'live') {
     },
     play: () => {
       if (state.playing) return;
-      moveTo(state.timeS < stretch.endS ? state.timeS : stretch.startS, true);
+      moveTo(shareOf(stretch, state.timeS) < START_OVER_FROM ? state.timeS : stretch.startS, true);
       playFrom();
     },
     pause: () => {

@@ -51,6 +51,11 @@ export function profileOf(
   return {
     altitudeLine: lineThrough(altitudeRuns),
     altitudeArea: areaUnder(altitudeRuns, mainHeight),
+    gapLine: lineThrough(
+      altitudeRuns
+        .slice(1)
+        .map((run, index) => [altitudeRuns[index]?.slice(-1) ?? [], run.slice(0, 1)].flat()),
+    ),
     speedLine: lineThrough(plot(points, 'gsKt', xOf, yOfSpeed)),
     rateArea: areaUnder(plot(points, 'vsFpm', xOf, yOfRate), yOfRate(0)),
     levelY: yOfRate(0),

@@ -62,8 +62,10 @@ describe('eventStretch', () => {
 describe('profileOf', () => {
   const size = { width: 328, mainHeight: 40, rateHeight: 16 };
 
-  it('breaks its lines at a gap', () => {
-    expect(profileOf(withGap, wholeStretch(withGap), size).altitudeLine.match(/M/g)).toHaveLength(2);
+  it('breaks its lines at a gap, and bridges it with a line of its own', () => {
+    const { altitudeLine, gapLine } = profileOf(withGap, wholeStretch(withGap), size);
+    expect(altitudeLine).toBe('M0.0,3.0L55.6,3.0h0M222.4,3.0L328.0,3.0h0');
+    expect(gapLine).toBe('M55.6,3.0L222.4,3.0h0');
   });
 
   it('stays inside the graph, whatever was measured', () => {
@@ -114,12 +116,18 @@ describe('playback', () => {
   });
 
   it('stops at the end, and plays again from the start', () => {
-    const playback = startAt(595);
+    const playback = startAt(560);
     playback.play();
-    jest.advanceTimersByTime(1_000);
+    jest.advanceTimersByTime(3_000);
     expect(playback.getState()).toMatchObject({ timeS: 600, playing: false });
     playback.play();
     expect(playback.getState()).toMatchObject({ timeS: 0, playing: true });
+  });
+
+  it('plays the whole flight for an event at its landing', () => {
+    const playback = startAt(595);
+    playback.play();
+    expect(playback.getState().timeS).toBe(0);
   });
 
   it('follows new points only from the live end', () => {
