@@ -45,7 +45,7 @@ export async function loadRecordings(
   return log;
 }
 
-/** The same as an array, which takes several times the memory. */
+/** The same as an array, which takes more memory. */
 export async function readRecordings(...args: Parameters<typeof loadRecordings>): Promise<Report[]> {
   return [...(await loadRecordings(...args))];
 }

@@ -12,7 +12,7 @@ interface Tick {
 
 /**
  * Takes reports in any order, and gives them back in the order they were heard.
- * It holds them packed, since a million live objects cost more to collect and to visit than to parse.
+ * It holds them packed, so that a long recording fits in the heap.
  */
 export class ReportLog implements Iterable<Report> {
   size = 0;
