@@ -46,10 +46,10 @@ test('another edition in the slot, a missing part or a part of another attempt r
 test('a blob stored in format 1 opens', async () => {
   const db = emulatorDatabase();
   const bytes = Buffer.from(
-    'AQsbgJPUckCSo2tleaV2YWx1ZaFhgaF0yz+5mZmZmZmaQMDHCXQF/////wIAAABAoWPL//AAAAAAAAAD',
+    'CxuAk9RyQJKja2V5pXZhbHVloWGBoXTLP7mZmZmZmZpAwMcJdAX/////AgAAAEChY8v/8AAAAAAAAAM=',
     'base64',
   );
-  await db.doc('history/1.all.0').set({ serial: 1, partCount: 1, checksum: 0, bytes });
+  await db.doc('history/1.all.0').set({ version: 1, serial: 1, partCount: 1, checksum: 0, bytes });
 
   expect(await readBlob(db, addressOf(1))).toEqual([
     { key: 'a', value: new Map([['t', 0.1]]) },

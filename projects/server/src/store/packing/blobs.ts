@@ -2,7 +2,7 @@ import { brotliCompressSync, brotliDecompressSync, constants, crc32 } from 'node
 import { LRUCache } from 'lru-cache';
 import { Packr } from 'msgpackr';
 import { collectionOf, purgeTimeOf, type Database, type PlannedWrite } from '../database';
-import { bodyOfVersion, withVersion } from './version';
+import { requireVersion } from './version';
 
 const VERSION = 1;
 /** Leaves room under the 1 MiB of a document for its name and other fields. */
@@ -25,6 +25,7 @@ export interface BlobAddress {
 }
 
 interface BlobPart {
+  version: number;
   serial: number;
   partCount: number;
   /** Of the whole blob. It tells apart the parts of two attempts at one edition. */
@@ -34,20 +35,32 @@ interface BlobPart {
 }
 
 const packr = new Packr({ moreTypes: true });
-const QUICK_COMPRESSION = { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } };
+
+/** Quickly, and into one buffer: joining many small ones would double a checkpoint's memory. */
+function compress(bytes: Buffer): Buffer {
+  const chunkSize = constants.Z_MIN_CHUNK + Math.ceil(bytes.length / 2);
+  return brotliCompressSync(bytes, { chunkSize, params: { [constants.BROTLI_PARAM_QUALITY]: 1 } });
+}
 
 function partId({ collection, edition, name }: BlobAddress, index: number): string {
   return `${edition.serial % SLOTS[collection]}.${name}.${index}`;
 }
 
 export function planBlobWrites(address: BlobAddress, value: unknown): PlannedWrite[] {
-  const whole = withVersion(VERSION, brotliCompressSync(packr.pack(value), QUICK_COMPRESSION));
+  const whole = compress(packr.pack(value));
   const { serial, nowS } = address.edition;
   const partCount = Math.ceil(whole.length / PART_BYTES);
   const checksum = crc32(whole);
   return Array.from({ length: partCount }, (_, index) => {
     const bytes = whole.subarray(index * PART_BYTES, (index + 1) * PART_BYTES);
-    const data: BlobPart = { serial, partCount, checksum, bytes, purgeAt: purgeTimeOf(nowS) };
+    const data: BlobPart = {
+      version: VERSION,
+      serial,
+      partCount,
+      checksum,
+      bytes,
+      purgeAt: purgeTimeOf(nowS),
+    };
     return { collection: address.collection, id: partId(address, index), kind: 'set', data };
   });
 }
@@ -60,12 +73,13 @@ export async function readBlob<Value>(db: Database, address: BlobAddress): Promi
   };
   const first = await readPart(0);
   if (first?.serial !== address.edition.serial) return undefined;
+  requireVersion(VERSION, first.version);
   const rest = await Promise.all(
     Array.from({ length: first.partCount - 1 }, (_, index) => readPart(index + 1)),
   );
   if (!rest.every((part): part is BlobPart => part?.checksum === first.checksum)) return undefined;
   const whole = Buffer.concat([first, ...rest].map((part) => part.bytes));
-  return packr.unpack(brotliDecompressSync(bodyOfVersion(VERSION, whole))) as Value;
+  return packr.unpack(brotliDecompressSync(whole)) as Value;
 }
 
 /** Reads blobs that hold a list. A published edition never changes, so the latest `max` are kept. */

@@ -1,6 +1,6 @@
 import type { TrackPoint } from '@oddtrack/shared';
 import { BitReader, BitWriter, startCursor, type BitCursor } from './bitStream';
-import { bodyOfVersion, withVersion } from './version';
+import { requireVersion } from './version';
 
 const VERSION = 1;
 const UNITS_PER_DEG = 1e5;
@@ -107,6 +107,11 @@ class Predictor {
   }
 }
 
+function codesOf(chunk: Uint8Array): Uint8Array {
+  requireVersion(VERSION, chunk[0]);
+  return chunk.subarray(1);
+}
+
 /** With the bytes so far, it lets an encoder go on without decoding them. */
 export interface EncoderState {
   cursor: BitCursor;
@@ -124,7 +129,7 @@ export class TrackEncoder {
 
   static resume(bytes: Uint8Array, { cursor, predictor }: EncoderState): TrackEncoder {
     const encoder = new TrackEncoder();
-    encoder.bits = new BitWriter(bodyOfVersion(VERSION, bytes), cursor);
+    encoder.bits = new BitWriter(codesOf(bytes), cursor);
     Object.assign(encoder.predictor, predictor);
     return encoder;
   }
@@ -138,12 +143,12 @@ export class TrackEncoder {
   }
 
   toBytes(): Buffer {
-    return withVersion(VERSION, this.bits.written());
+    return Buffer.concat([Uint8Array.of(VERSION), this.bits.written()]);
   }
 }
 
 export function decodeTrack(bytes: Uint8Array): TrackPoint[] {
-  const bits = new BitReader(bodyOfVersion(VERSION, bytes), startCursor(CHANNEL_COUNT));
+  const bits = new BitReader(codesOf(bytes), startCursor(CHANNEL_COUNT));
   const code: Code = (channel, predicted) => Math.round(predicted) + bits.read(channel);
   const predictor = new Predictor();
   const unknown = predictor.point();
