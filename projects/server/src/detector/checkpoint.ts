@@ -38,7 +38,7 @@ export function saveTargets(targets: Target[]): SavedTargets {
 
 export function restoreTargets(saved: SavedTargets): Target[] {
   const slots = RULES.map(({ id }) => saved.ruleIds.indexOf(id));
-  return structuredClone(saved.targets).map((target) => {
+  return saved.targets.map((target) => {
     const profile = profileOf(target.profile);
     const leg = target.leg && { ...target.leg, profile };
     const live = leg?.live;

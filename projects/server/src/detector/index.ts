@@ -57,7 +57,7 @@ export function createDetector({ onPoint }: DetectorOptions = {}): Detector {
     },
     saveCommon: () => seal({ nowS, coverage: tracker.coverage, clusters: clusters.save() } satisfies Common),
     restoreCommon(state) {
-      const common = structuredClone(unseal<Common>(state));
+      const common = unseal<Common>(state);
       nowS = common.nowS;
       tracker.coverage = common.coverage;
       clusters = new Clusters(common.clusters);

@@ -17,7 +17,10 @@ export interface DetectorChanges {
   flights: Flight[];
 }
 
-/** Plain data that survives MessagePack, and that only the detector reads. Encode it before the next step. */
+/**
+ * Plain data that survives MessagePack, and that only the detector reads. Encode it before the next step, and
+ * restore a freshly decoded copy, which the detector keeps.
+ */
 export type SavedState = unknown;
 
 /** Pure and incremental: no Firestore, network or wall clock. The same batches always give the same changes. */

@@ -42,7 +42,7 @@ const eventFieldsSchema = z.object({
   /** Null when the event is not routine. */
   routineReason: routineReasonSchema.nullable(),
   /** Weaknesses of the data within the window. */
-  caveats: z.array(z.enum(['mlat', 'unreliable_positions', 'geometric_altitude'])),
+  caveats: z.array(z.enum(['mlat', 'unreliable_positions', 'geometric_altitude', 'uncorrected_height'])),
   /** The flight as of its last change of status. Null for an airport cluster. */
   flight: flightSchema.nullable(),
   /** Rules of the flight's other confirmed events, routine ones aside. */

@@ -13,6 +13,8 @@ export function formOf(event: UnwordedEvent): string | undefined {
       return event.facts.usualLegs === event.facts.knownLegs ? 'always' : undefined;
     case 'go_around':
       return event.facts.runway === null ? undefined : 'runway';
+    case 'hold':
+      return event.airportIcao === null ? 'no_airport' : undefined;
     case 'repeated_approaches':
       return event.facts.goAroundCount === 2 ? 'twice' : undefined;
     case 'airport_cluster':

@@ -22,6 +22,8 @@ export type Match<R extends FlightRuleId = FlightRuleId> = {
     airport?: EventAirport | null;
     /** Why the rule itself holds the event to be routine. */
     excuse?: RoutineReason | null;
+    /** Its facts hold a height above ground that no QNH has corrected. */
+    lacksQnh?: boolean;
   };
 }[R];
 

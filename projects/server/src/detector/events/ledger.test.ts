@@ -59,5 +59,7 @@ describe('the life of an event', () => {
     expect(caveatsOf({ positionSource: 'mlat' })).toEqual(['mlat']);
     expect(caveatsOf({ gpsLost: true })).toEqual(['unreliable_positions']);
     expect(caveatsOf({ altIsGeometric: true })).toEqual(['geometric_altitude']);
+    expect(detect(goingAround('EGCC')).confirmed[0].caveats).toEqual(['uncorrected_height']);
+    expect(detect(goingAround('EGCC', { qnhHpa: 1_016 })).confirmed[0].caveats).toEqual([]);
   });
 });

@@ -36,7 +36,7 @@ export function findingsDueAt(leg: Leg): number {
 
 function caveatsOf(
   { live }: Leg,
-  { windowStart }: Match,
+  { windowStart, lacksQnh }: Match,
   known: Finding['caveats'] = [],
 ): Finding['caveats'] {
   if (!live) return known;
@@ -44,6 +44,7 @@ function caveatsOf(
     mlat: live.mlatAt,
     unreliable_positions: live.unreliableAt,
     geometric_altitude: live.geometricAt,
+    uncorrected_height: lacksQnh && live.geometricAt < windowStart ? windowStart : 0,
   };
   const caveats = Object.keys(seenAt) as Finding['caveats'];
   return caveats.filter((caveat) => seenAt[caveat] >= windowStart || known.includes(caveat));

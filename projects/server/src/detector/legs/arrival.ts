@@ -56,25 +56,33 @@ export function followFinal(leg: Leg, live: LiveTrack, sample: Sample): void {
   const climbFt = sample.climbFt ?? 0;
   if (climbFt <= -DESCENT_STEP_FT) live.descendedAt = sample.t;
   else if (climbFt >= CLIMB_STEP_FT) live.descendedAt = 0;
-  if (live.arrival?.inferred === false || (!sample.located && live.descendedAt > 0)) return;
+  if (live.arrival?.inferred === false) return;
 
   const descending = sample.reliable && sample.t - live.descendedAt <= STILL_DESCENDING_S;
   const airportIcao = descending ? airportJustAhead(leg, sample) : null;
-  live.arrival =
-    airportIcao === null
-      ? null
-      : { t: sample.t, lat: sample.lat, lon: sample.lon, airportIcao, inferred: true };
+  if (airportIcao !== null)
+    live.arrival = { t: sample.t, lat: sample.lat, lon: sample.lon, airportIcao, inferred: true };
+  else if (live.arrival) {
+    // The last reports before touchdown are often patchy, so only a climb or flying on takes an arrival back.
+    const hasFlownOn = sample.located && airportJustBelow(sample) !== live.arrival.airportIcao;
+    if (live.descendedAt === 0 || hasFlownOn) live.arrival = null;
+  }
 }
 
 function airportJustAhead(leg: Leg, sample: Sample): string | null {
   const { approach, altFt, gsKt } = sample;
   if (altFt === null || gsKt === null || gsKt > FINAL_KT) return null;
-  if (approach && approach.heightFt <= FINAL_HEIGHT_FT && approach.thresholdKm <= FINAL_KM)
+  if (approach && approach.heightFt <= FINAL_HEIGHT_FT && approach.thresholdKm <= FINAL_KM) {
     return approach.airport.icao;
-  const airport = gsKt <= CIRCUIT_KT && !leg.profile.isJet ? airfieldAt(sample)?.airport : undefined;
-  return airport && altFt + sample.qnhCorrectionFt - airport.elevationFt <= CIRCUIT_HEIGHT_FT
-    ? airport.icao
-    : null;
+  }
+  return gsKt <= CIRCUIT_KT && !leg.profile.isJet ? airportJustBelow(sample) : null;
+}
+
+function airportJustBelow(sample: Sample): string | null {
+  const airport = airfieldAt(sample)?.airport;
+  if (!airport) return null;
+  const heightFt = sample.altFt === null ? 0 : sample.altFt + sample.qnhCorrectionFt - airport.elevationFt;
+  return heightFt <= CIRCUIT_HEIGHT_FT ? airport.icao : null;
 }
 
 /** When silence turns the leg's arrival into its landing. */

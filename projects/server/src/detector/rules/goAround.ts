@@ -21,9 +21,10 @@ const TOPPED_OUT_S = 30;
 const MIN_CLIMB_STEPS = 3;
 /** Parallel runways can lie closer than twice this, so one is named only from its very centre line. */
 const ON_CENTRE_LINE_KM = 0.15;
-
 /** No height is known more closely than this, and one that reads below the runway is told as one step above. */
 const HEIGHT_STEP_FT = 50;
+/** The standard pressure setting, which says nothing of the day's weather, is sent to within this. */
+const STANDARD_SETTING_FT = 15;
 
 /** The lowest point of an approach, and the climb since. */
 interface Low extends Omit<Facts<'go_around'>, 'climbFt'> {
@@ -98,6 +99,7 @@ function followClimb(low: Low, sample: Sample, altFt: number, ledger: Ledger): v
     windowStart: low.beganAt,
     windowEnd: sample.t,
     airport: { icao: low.airportIcao, certainty: 'sure' },
+    lacksQnh: Math.abs(sample.qnhCorrectionFt) <= STANDARD_SETTING_FT,
     facts: {
       lowestHeightFt: Math.max(1, Math.floor(low.lowestHeightFt / HEIGHT_STEP_FT)) * HEIGHT_STEP_FT,
       thresholdKm: toTenths(low.thresholdKm),

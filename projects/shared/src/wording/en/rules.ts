@@ -9,6 +9,7 @@ interface RuleText {
   [form: `explanation_${string}`]: string;
   /** The event as a chapter of its flight's story. */
   chapter: string;
+  [form: `chapter_${string}`]: string;
   /** The reason on a Highlights card for the day's most extreme event. */
   record: string;
   /** A row for each threshold: what is tested, what the rule needs, and what was measured. */
@@ -93,9 +94,9 @@ export const RULE_TEXT: Record<RuleId, RuleText> = {
     headline: 'Went around {{where}}',
     headline_provisional: 'Climbing away from an approach {{where}}',
     explanation:
-      'Came down to {{lowestHeightFt, altitude}} above the field, {{thresholdKm, distance}} from the runway, then climbed {{climbFt, altitude}} without landing.',
+      'Came down to {{lowestHeightFt, altitude}} above the field, {{thresholdKm, distance}} from the runway threshold, then climbed {{climbFt, altitude}} without landing.',
     explanation_runway:
-      'Came down to {{lowestHeightFt, altitude}} above the field, {{thresholdKm, distance}} from runway {{runway}}, then climbed {{climbFt, altitude}} without landing.',
+      'Came down to {{lowestHeightFt, altitude}} above the field, {{thresholdKm, distance}} from the threshold of runway {{runway}}, then climbed {{climbFt, altitude}} without landing.',
     chapter: 'Went around {{where}}',
     record: 'Lowest go-around today',
     evidence: [
@@ -107,10 +108,12 @@ export const RULE_TEXT: Record<RuleId, RuleText> = {
   hold: {
     name: 'Hold',
     headline: 'Held for {{durationS, duration}} {{where}}',
+    headline_no_airport: 'Circled for {{durationS, duration}} {{where}}',
     headline_provisional: 'Circling {{where}}',
     explanation:
       'Turned through {{turnedDeg, number}}° in {{durationS, duration}} at about {{altFt, altitude}}, within {{radiusKm, distance}} of one point.',
     chapter: 'Held for {{durationS, duration}}',
+    chapter_no_airport: 'Circled for {{durationS, duration}}',
     record: 'Longest hold today',
     evidence: [
       ['Turning', '{{limit.minTurns}} turns of {{limit.closedTurnDeg}}°', '{{turnedDeg, number}}°'],
@@ -133,6 +136,8 @@ export const RULE_TEXT: Record<RuleId, RuleText> = {
     headline_holds: '{{aircraftCount}} aircraft held near {{place.name}}',
     headline_go_arounds: '{{aircraftCount}} aircraft went around {{where}}',
     explanation: '{{aircraftCount}} different aircraft held or went around {{where}} in one spell.',
+    explanation_holds: '{{aircraftCount}} different aircraft held near {{place.name}} in one spell.',
+    explanation_go_arounds: '{{aircraftCount}} different aircraft went around {{where}} in one spell.',
     chapter: 'One of {{aircraftCount}} aircraft',
     record: 'Most aircraft affected at one airport today',
     evidence: [

@@ -60,6 +60,7 @@ export const TERMS = {
     landing_inferred: 'The landing is inferred: the track ends low, slow and descending close to a runway.',
     mlat: 'Positions here come from multilateration (MLAT), and can be a few kilometres out.',
     unreliable_positions: 'Some positions here were unreliable, and no rule used them.',
+    uncorrected_height: 'No local pressure setting was received, so heights can be a few hundred feet out.',
     geometric_altitude: 'Altitudes here come from satellite positioning, not from the altimeter.',
   },
   highlight: {
