@@ -4,7 +4,7 @@ import MapView, { Polyline, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import {
   DASH_PATTERN,
-  LINE_WIDTH,
+  lineWidthOf,
   REFRAME_MS,
   type MapFrame,
   type MapLine,
@@ -99,13 +99,17 @@ export function NativeMap({
   );
 }
 
-const Line = memo(function Line({ line: { points, color, dashed } }: { line: MapLine }) {
-  const shape = { coordinates: points.map(toLatLng), strokeColor: color };
-  if (!dashed) return <Polyline {...shape} strokeWidth={LINE_WIDTH.solid} />;
+const Line = memo(function Line({ line }: { line: MapLine }) {
+  const shape = {
+    coordinates: line.points.map(toLatLng),
+    strokeColor: line.color,
+    strokeWidth: lineWidthOf(line),
+  };
+  if (!line.dashed) return <Polyline {...shape} />;
   // Google Maps counts dashes in raw pixels, and draws dots unless the cap is square.
   const scale = Platform.OS === 'android' ? PixelRatio.get() : 1;
   const pattern = DASH_PATTERN.map((length) => length * scale);
-  return <Polyline {...shape} strokeWidth={LINE_WIDTH.dashed} lineCap="butt" lineDashPattern={pattern} />;
+  return <Polyline {...shape} lineCap="butt" lineDashPattern={pattern} />;
 });
 
 const styles = StyleSheet.create({ backdrop: { pointerEvents: 'none' } });

@@ -1,7 +1,6 @@
 import type { LatLon, Silhouette } from '@oddtrack/shared';
 import type { LucideIcon } from 'lucide-react-native';
 
-export const LINE_WIDTH = { solid: 4, dashed: 2.5 };
 export const DASH_PATTERN = [7, 6];
 export const REFRAME_MS = 450;
 
@@ -11,7 +10,11 @@ export interface MapLine {
   points: LatLon[];
   color: string;
   dashed: boolean;
+  /** Narrower than usual where many tracks share a map. */
+  width?: number;
 }
+
+export const lineWidthOf = ({ width, dashed }: MapLine): number => width ?? (dashed ? 2.5 : 4);
 
 export interface MapPin extends LatLon {
   id: string;

@@ -1,4 +1,5 @@
 import { TRACK_GAP_S, type TrackPoint } from '@oddtrack/shared';
+import { scaleLinear } from 'd3-scale';
 import simplify from 'simplify-js';
 import { pointsAcross, type Stretch } from './stretch';
 
@@ -26,26 +27,25 @@ export function profileOf(
   { width, mainHeight, rateHeight }: ProfileSize,
 ) {
   const points = pointsAcross(track, stretch);
-  const xOf = linear(stretch.startS, Math.max(stretch.startS + 1, stretch.endS), 0, width);
+  const xOf = scaleLinear([stretch.startS, stretch.endS], [0, width]);
 
   const altitude = extentOf(points, 'altFt');
   const altitudeRangeFt = Math.max(MIN_RANGE.altFt, altitude.most - altitude.least) * (1 + PLINTH_SHARE);
   const floorFt = Math.max(Math.min(0, altitude.least), altitude.most - altitudeRangeFt);
-  const yOfAltitude = linear(
-    floorFt,
-    Math.max(altitude.most, floorFt + MIN_RANGE.altFt),
-    mainHeight,
-    EDGE_PX,
-  );
+  const ceilingFt = Math.max(altitude.most, floorFt + MIN_RANGE.altFt);
+  const yOfAltitude = scaleLinear([floorFt, ceilingFt], [mainHeight, EDGE_PX]);
 
   const speed = extentOf(points, 'gsKt');
   const spareKt = Math.max(0, MIN_RANGE.gsKt - (speed.most - speed.least)) / 2;
   // Kept below the top, where a cruising altitude runs.
-  const yOfSpeed = linear(speed.least - spareKt, speed.most + spareKt, mainHeight - EDGE_PX, mainHeight / 4);
+  const yOfSpeed = scaleLinear(
+    [speed.least - spareKt, speed.most + spareKt],
+    [mainHeight - EDGE_PX, mainHeight / 4],
+  );
 
   const rate = extentOf(points, 'vsFpm');
   const reachFpm = Math.max(MIN_RANGE.vsFpm / 2, rate.most, -rate.least);
-  const yOfRate = linear(-reachFpm, reachFpm, mainHeight + rateHeight, mainHeight + EDGE_PX);
+  const yOfRate = scaleLinear([-reachFpm, reachFpm], [mainHeight + rateHeight, mainHeight + EDGE_PX]);
 
   const altitudeRuns = plot(points, 'altFt', xOf, yOfAltitude);
   return {
@@ -64,10 +64,6 @@ export function profileOf(
 }
 
 type Scale = (value: number) => number;
-
-function linear(from: number, to: number, fromPx: number, toPx: number): Scale {
-  return (value) => fromPx + ((value - from) / (to - from)) * (toPx - fromPx);
-}
 
 function extentOf(points: TrackPoint[], reading: Reading): { least: number; most: number } {
   let [least, most] = [Infinity, -Infinity];
