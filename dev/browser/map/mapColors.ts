@@ -3,7 +3,7 @@ export const MAP_COLORS = {
     sea: '#D3E2F2',
     land: '#F6F7F4',
     outline: '#B9C6D6',
-    town: '#F1EBDD',
+    town: '#F1EEE3',
     graticule: 'rgba(18, 82, 208, 0.07)',
     apron: '#DFE4EC',
     runway: '#7E899C',

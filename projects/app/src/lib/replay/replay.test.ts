@@ -1,4 +1,4 @@
-import { distanceKm } from '@oddtrack/shared';
+import { distanceKm, travel } from '@oddtrack/shared';
 import { SAMPLE_TIME, sampleEvent, sampleFlight } from '@oddtrack/shared/test-utils/samples';
 import { englishWording } from '@oddtrack/shared/wording/index';
 import fc from 'fast-check';
@@ -52,6 +52,15 @@ describe('eventStretch', () => {
 
   it('picks a few minutes out of a long flight', () => {
     expect(eventStretch(eventAt(30_000), tenHours)).toEqual({ startS: 29_760, endS: 30_240 });
+  });
+
+  it('leads into a hold more briefly than into a cruise of the same length', () => {
+    const circling = straightTrack({
+      points: 400,
+      shape: (index) => travel({ lat: 51, lon: -1 }, index * 12, 6),
+    });
+    const halfAnHour = { eventTime: 1_000, windowStart: 1_000, windowEnd: 2_800 };
+    expect([circling, tenHours].map((track) => eventStretch(halfAnHour, track).startS)).toEqual([820, 400]);
   });
 
   it('shows the last minutes of track for an event after the last position', () => {

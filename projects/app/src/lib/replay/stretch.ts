@@ -1,4 +1,4 @@
-import { MINUTE_S, type FlightEvent, type TrackPoint } from '@oddtrack/shared';
+import { distanceKm, MINUTE_S, type FlightEvent, type TrackPoint } from '@oddtrack/shared';
 
 /** A span of a flight's time. */
 export interface Stretch {
@@ -6,7 +6,7 @@ export interface Stretch {
   endS: number;
 }
 
-/** An event is shown with half its length on either side, within these limits. */
+/** An event is shown with up to half its length on either side, within these limits. */
 const LEAD_IN_S = { least: 3 * MINUTE_S, most: 10 * MINUTE_S };
 
 export function clampTo({ startS, endS }: Stretch, timeS: number): number {
@@ -35,14 +35,24 @@ export function eventStretch(
   track: TrackPoint[],
 ): Stretch {
   const whole = wholeStretch(track);
-  const leadInS = Math.max(
-    LEAD_IN_S.least,
-    Math.min(LEAD_IN_S.most, Math.round((windowEnd - windowStart) / 2)),
-  );
   // A squawk can be heard after the last position, so the window is first brought onto the track.
   const firstS = clampTo(whole, Math.min(windowStart, eventTime));
   const lastS = clampTo(whole, Math.max(windowEnd, eventTime));
+  // A hold lasts long but goes nowhere, and a long lead-in would dwarf it on the map.
+  const straightness = straightnessOf(pointsAcross(track, { startS: firstS, endS: lastS }));
+  const wantedS = Math.round(((lastS - firstS) / 2) * straightness);
+  const leadInS = Math.max(LEAD_IN_S.least, Math.min(LEAD_IN_S.most, wantedS));
   return { startS: clampTo(whole, firstS - leadInS), endS: clampTo(whole, lastS + leadInS) };
+}
+
+/** 1 for a straight line, and 0 for a track that ends where it began. */
+function straightnessOf(points: TrackPoint[]): number {
+  const [first, last] = [points[0], points.at(-1)];
+  const flownKm = points.reduce(
+    (sum, point, index) => sum + distanceKm(points[index - 1] ?? point, point),
+    0,
+  );
+  return first && last && flownKm > 0 ? distanceKm(first, last) / flownKm : 0;
 }
 
 /** The last point at or before a moment, or else the first. */
