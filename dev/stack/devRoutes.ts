@@ -7,6 +7,7 @@ import { snapshotOf } from '../sky/readsb';
 import { createFakeStoreRouter } from '../store/router';
 import { createClockRouter, type FakeClock } from './fakeClock';
 import { createOutboxRouter } from './outbox';
+import { projectPath } from './paths';
 import type { Traffic } from './traffic';
 
 export interface DevParts {
@@ -24,6 +25,9 @@ export function createDevRoutes(parts: DevParts): Router {
     .get('/info', (_request, response) => {
       response.json({ nowS: clock.nowS(), dataLabel: traffic?.dataLabel ?? null });
     })
+    .get('/favicon.ico', (_request, response) =>
+      response.sendFile('icon.png', { root: projectPath('projects/app/assets') }),
+    )
     .use('/clock', createClockRouter(clock))
     .use('/push', createOutboxRouter())
     .use('/store', createFakeStoreRouter({ nowS: clock.nowS }))

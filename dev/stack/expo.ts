@@ -49,7 +49,11 @@ export async function serveLiveApp(lifetime: Lifetime, onLine: Tool['onLine']): 
 export async function serveExportedApp(lifetime: Lifetime): Promise<RequestHandler> {
   const folder = lifetime.temporaryFolder();
   await runTool(lifetime, expo('dev', ['export', '--platform', 'web', '--output-dir', folder]));
-  return express.static(folder);
+  // Every screen has an address of its own, and all of them are the one page.
+  return express
+    .Router()
+    .use(express.static(folder))
+    .get('/*screen', (_request, response) => response.sendFile('index.html', { root: folder }));
 }
 
 /** Serves a phone's development build on the local network, and answers with the address to open in it. */
