@@ -10,6 +10,9 @@ import { TimeAgo } from '../event/TimeAgo';
 import { Badge } from '../ui/Badge';
 import { Text } from '../ui/Text';
 
+/** A longer headline is set smaller, which leaves the map its room. */
+const LONG_FROM_CHARACTERS = 48;
+
 interface Props {
   flight: Flight;
   event: FlightEvent | undefined;
@@ -20,6 +23,7 @@ interface Props {
 export function Headline({ flight, event, live }: Props) {
   const { t } = useTranslation(['common', 'flight']);
   const wording = useWording();
+  const headline = event ? wording.headline(event) : identityLine(flight);
 
   return (
     <View style={styles.headline}>
@@ -38,8 +42,13 @@ export function Headline({ flight, event, live }: Props) {
           {live ? <Badge tone="live" label={t('badge.live')} /> : <TimeAgo epochS={flight.lastSeen} />}
         </View>
       )}
-      <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
-        {event ? wording.headline(event) : identityLine(flight)}
+      <Text
+        role="heading"
+        variant="heading"
+        maxFontSizeMultiplier={1.4}
+        style={headline.length > LONG_FROM_CHARACTERS && styles.long}
+      >
+        {headline}
       </Text>
     </View>
   );
@@ -55,5 +64,6 @@ const styles = StyleSheet.create({
     columnGap: 8,
     minHeight: 21,
   },
+  long: { fontSize: 18, lineHeight: 23 },
   names: { fontFamily: FONT.semiBold, flexShrink: 1 },
 });
