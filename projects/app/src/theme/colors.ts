@@ -5,6 +5,7 @@ const light = {
   /** The selected segment, which sits on a well. */
   raised: '#FFFFFF',
   border: '#DDE3EC',
+  switchOff: '#8A94A6',
   text: '#0C1424',
   muted: '#556074',
   accent: '#1252D0',
@@ -31,6 +32,7 @@ const dark: Palette = {
   well: '#1C2331',
   raised: '#333E54',
   border: '#262F40',
+  switchOff: '#5E6A80',
   text: '#F1F4FA',
   muted: '#9BA6BA',
   accent: '#74ABFF',

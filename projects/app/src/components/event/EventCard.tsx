@@ -1,4 +1,4 @@
-import type { FlightEvent, Highlight } from '@oddtrack/shared';
+import type { FlightEvent, Highlight, RuleId } from '@oddtrack/shared';
 import type { LucideIcon } from 'lucide-react-native';
 import Award from 'lucide-react-native/icons/award';
 import ListPlus from 'lucide-react-native/icons/list-plus';
@@ -19,6 +19,9 @@ import { EventBadges } from './EventBadges';
 import { FamilyIcon } from './FamilyIcon';
 import { TimeAgo } from './TimeAgo';
 
+/** Their headlines already say where the flight ended. */
+const LANDING_RULES: RuleId[] = ['diversion', 'return_to_origin', 'widebody_short_hop'];
+
 interface Props {
   event: FlightEvent;
   /** The data is saved or delayed, so the card cannot claim that the flight is still in the air. */
@@ -33,7 +36,8 @@ export const EventCard = memo(function EventCard({ event, outdated = false, reas
   const wording = useWording();
   const openEvent = useOpenEvent();
   const { flight, otherRuleIds } = event;
-  const outcome = flight && wording.outcome(flight, event.eventTime);
+  const tellsOfLanding = flight?.status === 'landed' && LANDING_RULES.includes(event.ruleId);
+  const outcome = flight && !tellsOfLanding && wording.outcome(flight, event.eventTime);
   const others =
     otherRuleIds.length > 0 && t('card.also', { rules: otherRuleIds.map(wording.ruleName).join(', ') });
 

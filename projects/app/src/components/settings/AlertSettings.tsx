@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import House from 'lucide-react-native/icons/house';
@@ -23,6 +24,7 @@ type Alert = 'alertEmergency' | 'alertMilitary' | 'alertHome';
 export function AlertSettings() {
   const { t } = useTranslation(['settings', 'common']);
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const { push } = useServices();
   const settings = useStored((state) => state.settings);
   const hasPro = useTier() === 'pro';
@@ -41,6 +43,7 @@ export function AlertSettings() {
     title: t(`alerts.${alert}`),
     value: hasPro && settings[alert],
     disabled: !hasPro,
+    onLockedPress: () => navigation.navigate('Paywall'),
     onChange: (on: boolean) => {
       if (!on) dispatch(settingsChanged({ [alert]: false }));
       else if (alert === 'alertHome' && !homeAirport) setPickingHome(true);

@@ -7,9 +7,11 @@ interface Props extends Pick<RowProps, 'title' | 'detail' | 'icon'> {
   value: boolean;
   disabled?: boolean;
   onChange: (value: boolean) => void;
+  /** A tap on the words while the switch is disabled. */
+  onLockedPress?: () => void;
 }
 
-export function SwitchRow({ value, disabled = false, onChange, ...row }: Props) {
+export function SwitchRow({ value, disabled = false, onChange, onLockedPress, ...row }: Props) {
   const colors = useColors();
   const thumb = { thumbColor: colors.onBrand, activeThumbColor: colors.onBrand };
   return (
@@ -23,7 +25,7 @@ export function SwitchRow({ value, disabled = false, onChange, ...row }: Props) 
           accessible={false}
           tabIndex={-1}
           trailing={false}
-          onPress={disabled ? undefined : () => onChange(!value)}
+          onPress={disabled ? onLockedPress : () => onChange(!value)}
         />
       </View>
       <Switch
@@ -31,7 +33,7 @@ export function SwitchRow({ value, disabled = false, onChange, ...row }: Props) 
         value={value}
         disabled={disabled}
         onValueChange={onChange}
-        trackColor={{ true: BRAND_GRADIENT[0] }}
+        trackColor={{ true: BRAND_GRADIENT[0], false: colors.switchOff }}
         {...thumb}
       />
     </View>

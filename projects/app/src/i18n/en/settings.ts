@@ -12,7 +12,7 @@ export const settings = {
   home: {
     title: 'Home airport',
     choose: 'Choose an airport',
-    why: 'For the Home airport filter and nearby alerts',
+    why: 'For filters and nearby alerts',
     remove: 'Remove home airport',
   },
   units: { title: 'Units', altitude: 'Altitude', speed: 'Speed', ft: 'ft', m: 'm', kt: 'kt', kmh: 'km/h' },
@@ -23,7 +23,7 @@ export const settings = {
     alertMilitary: 'Military',
     alertHome: 'Near home airport',
     emergencyDetail: 'Emergency squawks and the steepest descents, anywhere',
-    militaryDetail: 'Tankers on station, high flyers and rare types',
+    militaryDetail: 'Aircraft on station, high flyers and rarely seen types',
     homeDetail: 'Anything unusual within 100 km of {{airport}}',
     noHomeDetail: 'Anything unusual within 100 km',
     limit: 'At most 20 a day, and none for routine events.',
