@@ -83,12 +83,20 @@ test.describe('around the user', () => {
     );
   });
 
-  test('opens Flight detail from a blip and from a row', async ({ page, api }) => {
-    await openFrozen(page, api);
+  test('points a blip along its track, and opens Flight detail from it and from a row', async ({
+    page,
+    api,
+  }) => {
+    const blips = await openFrozen(page, api);
     const detail = page.getByTestId('flight-detail');
     const [labelled] = (await page.getByTestId('blip-label').first().textContent()).split('\n');
+    const blip = page.getByTestId(`blip-${labelled}`).first();
+    const rotations = blips
+      .filter(({ callsign }) => callsign === labelled)
+      .map(({ trackDeg }) => `rotate(${trackDeg}deg)`);
+    expect(rotations).toContain(await blip.evaluate(({ style }) => style.transform));
     // Blips take no touches themselves: the scope beneath finds the nearest.
-    await page.getByTestId(`blip-${labelled}`).click({ force: true });
+    await blip.click({ force: true });
     await expect(detail).toContainText(labelled);
 
     await page.getByRole('button', { name: 'Back' }).click();

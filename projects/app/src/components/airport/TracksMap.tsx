@@ -12,6 +12,8 @@ import { trackLines } from '../map/trackLines';
 import { Text } from '../ui/Text';
 
 const HEIGHT = 300;
+/** Aircraft in one stack fly the same pattern, and heavier lines would merge. */
+const FINE_LINE = 2;
 const INSETS = { top: 50, right: 18, bottom: 22, left: 18 };
 
 /** The tracks of an airport's holds and go-arounds, together. */
@@ -34,7 +36,9 @@ export function TracksMap({
         { width, height: HEIGHT },
         INSETS,
       ),
-      lines: flown.flatMap(({ eventId, points }) => trackLines(eventId, points, colors)),
+      lines: flown
+        .flatMap(({ eventId, points }) => trackLines(eventId, points, colors))
+        .map((line) => ({ ...line, width: FINE_LINE })),
       pins: [{ id: icao, code: iata ?? icao, label: name, lat, lon, color: colors.family.airport }],
     };
   }, [airport, tracks, width, colors]);
