@@ -2,7 +2,7 @@ import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { createDetector } from '../detector';
 import type { ReportBatch } from '../detector/report';
-import { batchesOf, loadRecordings } from '../feed/recordings';
+import { loadRecordings } from '../feed/recordings';
 import type { ReportLog } from '../feed/reportLog';
 import { confirmedEvents } from './confirmedEvents';
 import { jsonLines, tableLines } from './eventOutput';
@@ -19,7 +19,7 @@ const grouped = (count: number) => count.toLocaleString('en');
 function* batchesWithProgress(reports: ReportLog): Iterable<ReportBatch> {
   let done = 0;
   let announced = 0;
-  for (const batch of batchesOf(reports)) {
+  for (const batch of reports.batchesByAircraft()) {
     yield batch;
     done += batch.reports.length;
     if (done - announced < PROGRESS_EVERY_REPORTS) continue;

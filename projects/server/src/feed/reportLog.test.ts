@@ -27,3 +27,24 @@ it('gives back every value of every report, in a stable time order', () => {
     { seed: 8 },
   );
 });
+
+it("deals reports into minutes, with each aircraft's together and in time order", () => {
+  const log = new ReportLog();
+  for (const [icao24, afterS] of [
+    ['bbbbbb', 60],
+    ['aaaaaa', 61],
+    ['aaaaaa', 30],
+    ['bbbbbb', 5],
+    ['aaaaaa', 10],
+  ]) {
+    log.add({ ...BLANK, icao24, heardAt: START + afterS });
+  }
+  const batches = Array.from(log.batchesByAircraft(), ({ nowS, reports }) => [
+    nowS - START,
+    ...reports.map(({ heardAt }) => heardAt - START),
+  ]);
+  expect(batches).toEqual([
+    [60, 10, 30, 5, 60],
+    [120, 61],
+  ]);
+});

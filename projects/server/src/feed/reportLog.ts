@@ -1,9 +1,9 @@
-import { TICK_S } from '@oddtrack/shared';
-import type { Report } from '../detector/report';
+import { MINUTE_S } from '@oddtrack/shared';
+import type { Report, ReportBatch } from '../detector/report';
 
 const FIGURES_PER_REPORT = 8;
 
-interface Tick {
+interface Minute {
   /** The values that change with every report, with NaN for null. */
   figures: number[];
   /** For each report, one that has the same remaining values. */
@@ -16,19 +16,19 @@ interface Tick {
  */
 export class ReportLog implements Iterable<Report> {
   size = 0;
-  private readonly ticks = new Map<number, Tick>();
+  private readonly minutes = new Map<number, Minute>();
   private likeness: Report | undefined;
 
   add(report: Report): void {
-    const key = Math.floor(report.heardAt / TICK_S);
-    let tick = this.ticks.get(key);
-    if (!tick) {
-      tick = { figures: [], likenesses: [] };
-      this.ticks.set(key, tick);
+    const key = Math.ceil(report.heardAt / MINUTE_S);
+    let minute = this.minutes.get(key);
+    if (!minute) {
+      minute = { figures: [], likenesses: [] };
+      this.minutes.set(key, minute);
     }
     if (!this.likeness || !differOnlyInFigures(this.likeness, report)) this.likeness = report;
     const { heardAt, t, lat, lon, altFt, gsKt, trackDeg, vsFpm } = report;
-    tick.figures.push(
+    minute.figures.push(
       heardAt,
       t,
       lat ?? NaN,
@@ -38,18 +38,35 @@ export class ReportLog implements Iterable<Report> {
       trackDeg ?? NaN,
       vsFpm ?? NaN,
     );
-    tick.likenesses.push(this.likeness);
+    minute.likenesses.push(this.likeness);
     this.size += 1;
   }
 
   *[Symbol.iterator](): Iterator<Report> {
-    for (const [, { figures, likenesses }] of [...this.ticks].sort(([a], [b]) => a - b)) {
-      yield* likenesses
-        .map((likeness, index) => unpack(likeness, figures, index * FIGURES_PER_REPORT))
-        .sort((a, b) => a.heardAt - b.heardAt);
+    for (const { reports } of this.unpacked()) yield* reports.sort(byTimeHeard);
+  }
+
+  /**
+   * A batch for each minute, with each aircraft's reports together. The detector finds the same events whatever
+   * the batches, and is much faster while an aircraft's state stays in the processor's cache.
+   */
+  *batchesByAircraft(): Iterable<ReportBatch> {
+    for (const { nowS, reports } of this.unpacked()) yield { nowS, reports: reports.sort(byAircraft) };
+  }
+
+  private *unpacked(): Iterable<ReportBatch> {
+    for (const [key, { figures, likenesses }] of [...this.minutes].sort(([a], [b]) => a - b)) {
+      const reports = likenesses.map((likeness, index) =>
+        unpack(likeness, figures, index * FIGURES_PER_REPORT),
+      );
+      yield { nowS: key * MINUTE_S, reports };
     }
   }
 }
+
+const byTimeHeard = (a: Report, b: Report) => a.heardAt - b.heardAt;
+const byAircraft = (a: Report, b: Report) =>
+  a.icao24 === b.icao24 ? byTimeHeard(a, b) : a.icao24 < b.icao24 ? -1 : 1;
 
 function differOnlyInFigures(a: Report, b: Report): boolean {
   return (
