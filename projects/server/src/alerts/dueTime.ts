@@ -1,7 +1,6 @@
 import { MINUTE_S, type FlightEvent } from '@oddtrack/shared';
+import { MIN_7500_HELD_S } from '../detector/rules/squawk';
 
-/** A feed repeats a garbled code for 60 s, and a false 7500 is the worst alert to send. */
-const MIN_7500_HELD_S = 90;
 /** So that replaying an archive, or a long run of retries, wakes nobody. */
 const MAX_DELAY_S = 15 * MINUTE_S;
 

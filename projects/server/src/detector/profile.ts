@@ -69,7 +69,7 @@ export function profileOf(identity: Identity): Profile {
     flightNumber,
     isAirframe: !icao24.startsWith('~'),
     isJet,
-    isFast: type ? isJet : emits(AIRLINER_SIZED_EMITTERS),
+    isFast: type ? isJet : emits(AIRLINER_SIZED_EMITTERS) || (emitter === null && onAirlineService),
     canLinger,
     isLight: canLinger || (!onAirlineService && isSmall),
     isWidebody: type?.widebody ?? false,

@@ -32,6 +32,13 @@ describe('jet-stream speed', () => {
     expect(confirmedOf('jet_stream', pilot)).toMatchObject([{ facts: { peakKt: 702, altFt: 35_000 } }]);
   });
 
+  it('is not put off by one wrong low reading', () => {
+    const pilot = reaching(620)
+      .fly(10, { says: { gsKt: 200 } })
+      .fly(200, { toKt: 670 });
+    expect(confirmedOf('jet_stream', pilot)).toHaveLength(1);
+  });
+
   it('refuses a speed that the positions do not bear out', () => {
     expect(statesOf('jet_stream', reaching(590).fly(600, { says: { gsKt: 660 } }))).toEqual([]);
   });

@@ -8,8 +8,8 @@ import { pinOf, type Pin } from '../legs/leg';
 import type { Fix } from '../track/fix';
 import type { Rule } from './rule';
 
-/** A 7500 alerts once it has been held for this long, so that moment is published at once. */
-const ALERT_HELD_S = 90;
+/** A feed repeats a garbled code for 60 s, so a 7500 alerts only after this. That moment is published at once. */
+export const MIN_7500_HELD_S = 90;
 
 type Code = Facts<'squawk'>['code'];
 
@@ -57,7 +57,7 @@ export const squawk: Rule<Run> = {
     else ledger.suspect(match);
 
     const finding = findingOf(ledger.leg, 'squawk', code);
-    if (finding && heldBeforeS < ALERT_HELD_S && run.heldS >= ALERT_HELD_S) ledger.revise(finding);
+    if (finding && heldBeforeS < MIN_7500_HELD_S && run.heldS >= MIN_7500_HELD_S) ledger.revise(finding);
     return run;
   },
 };

@@ -26,6 +26,8 @@ const CRUISE_KT = 500;
 const GAIN_KT_PER_S = 1;
 const GAIN_KT_PER_DEG = 3;
 const GUST_KT = 30;
+/** The surge may have been our mistake, so a speed that lasts is believed in the end. */
+const FORGIVEN_KT_PER_S = 0.05;
 
 /** Speed, course and turning as the positions show them, measured over chords that begin at `t`, `lat`, `lon`. */
 export interface Motion {
@@ -112,7 +114,7 @@ export function checkedTrackDeg({ courseDeg }: Motion, reportedDeg: number | nul
   return Math.abs(wrapDeg(reportedDeg - courseDeg)) <= TRACK_AGREES_DEG ? reportedDeg : courseDeg;
 }
 
-/** Whether a speed is certain. After an impossible surge none is, until the speed has come down again. */
+/** Whether a speed is certain. After an impossible surge none is for a long while. */
 export function proveSpeed(
   motion: Motion,
   reportedKt: number | null,
@@ -123,7 +125,13 @@ export function proveSpeed(
   if (speedKt === null) return false;
   const gainKt = GAIN_KT_PER_S * Math.min(elapsedS, TRACK_GAP_S) + GAIN_KT_PER_DEG * Math.abs(turnDeg);
   const reachableKt = Math.max(CRUISE_KT, motion.attainedKt) + gainKt;
-  if (speedKt > reachableKt + GUST_KT) return false;
-  motion.attainedKt = Math.round(Math.min(speedKt, reachableKt));
-  return motion.averageKt !== null && Math.abs(speedKt - motion.averageKt) <= SPEED_PROVEN_SHARE * speedKt;
+  if (speedKt > reachableKt + GUST_KT) {
+    motion.attainedKt += FORGIVEN_KT_PER_S * elapsedS;
+    return false;
+  }
+  const { averageKt } = motion;
+  const isBorneOut = averageKt !== null && Math.abs(speedKt - averageKt) <= SPEED_PROVEN_SHARE * speedKt;
+  // One wrong low reading must not make the true speed look like a surge.
+  if (isBorneOut || speedKt > motion.attainedKt) motion.attainedKt = Math.min(speedKt, reachableKt);
+  return isBorneOut;
 }
