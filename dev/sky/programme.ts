@@ -1,6 +1,6 @@
 import type { ScenarioName } from './scenarios';
 
-/** What is under way or just over when the sky starts: the minute, from then, at which each meets its rule. */
+/** What is under way or just over at the start: the minute, from then, at which each meets its rule. */
 export const OPENING: [ScenarioName, number][] = [
   ['on_station', -40],
   ['on_station', 14],
@@ -17,6 +17,10 @@ export const OPENING: [ScenarioName, number][] = [
   ['rare_type', -47],
   ['repeated_approaches', -55],
   ['longest_flight', -17 * 60],
+  ['go_around', 3],
+  ['hold', 7],
+  ['turn_back', 11],
+  ['widebody_short_hop', 20],
 ];
 
 /** The order in which scenarios follow one another, in the past and while the sky runs. */

@@ -71,5 +71,5 @@ export function scenarioSeries(dispatcher: Dispatcher, startS: number): Series[]
       depart: (atS) => dispatcher.stage(inTurn(names, turn++), 'takeOff', atS).sorties,
     };
   }
-  return [rotate(ROTATION, 8 * MINUTE_S), rotate(['partial_hold'], 12 * MINUTE_S)];
+  return [rotate(ROTATION, 8 * MINUTE_S), rotate(['partial_hold'], 10 * MINUTE_S)];
 }

@@ -10,7 +10,8 @@ import { requireEmulatorTools } from './prerequisites';
 import { startTool } from './tool';
 
 export const PROJECT_ID = 'demo-oddtrack';
-const ROUTINE_LINE = /^[i✔┌│├└] ?|^ +(Emulator Hub|Other reserved)|^Issues\?|Java version < 21/;
+const ROUTINE_LINE =
+  /^[i✔┌│├└] ?|^ +(Emulator Hub|Other reserved)|^Issues\?|Java version < 21|"severity":"INFO"/;
 
 interface EmulatorOptions {
   /** Without them only Firestore starts. */
@@ -61,6 +62,7 @@ export async function launchEmulators(
     },
     readyLine: /All emulators ready/,
     routineLine: ROUTINE_LINE,
+    fatalLine: /Emulator has exited/,
     onLine,
   });
   return {

@@ -43,6 +43,8 @@ interface LastingTool extends Tool {
   readyLine: RegExp;
   /** `onLine` hears what follows the ready line, except for these. */
   routineLine?: RegExp;
+  /** Says that the program is of no more use, although it keeps running. */
+  fatalLine?: RegExp;
 }
 
 /** Starts a program that should keep running, and waits for the line that says it is ready. */
@@ -50,6 +52,7 @@ export function startTool(lifetime: Lifetime, tool: LastingTool): Promise<void> 
   return new Promise((resolve) => {
     let isReady = false;
     const onLine = (line: string) => {
+      if (tool.fatalLine?.test(line)) return lifetime.fail(new Error(`${tool.name} failed:\n${line}`));
       if (isReady && line.trim() && !tool.routineLine?.test(line)) tool.onLine?.(line);
       isReady ||= tool.readyLine.test(line);
       if (isReady) resolve();

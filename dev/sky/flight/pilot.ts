@@ -10,7 +10,6 @@ import {
 import { Aeroplane, ALTITUDE_LAG_S } from './aeroplane';
 import type { Runway } from './airfields';
 import { circuitFixes, glidePathFt } from './arrival';
-import type { Performance } from './performance';
 
 export const ORDINARY_DESCENT_FPM = 2300;
 const WEST_WIND_KT_PER_FT = 45 / 35_000;

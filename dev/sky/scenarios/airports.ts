@@ -75,7 +75,12 @@ export const AIRPORT_EVENTS = {
     title: 'Five aircraft holding at Heathrow',
     ruleIds: ['hold', 'airport_cluster'],
     cast: (showing) => [0, 1, 2, 3, 4].map((place) => inTurn(HEATHROW_ARRIVALS, 5 * showing + place)),
-    fly: hold,
+    fly(route, random, place) {
+      const pilot = hold(route, random, place);
+      // First heard in the hold, a flight has no known route, so the cluster has to wait for the landings.
+      if (place > 0) pilot.dueS = pilot.state.atS;
+      return pilot;
+    },
   },
   airport_cluster: {
     title: 'Three aircraft holding at one airport',
@@ -86,13 +91,13 @@ export const AIRPORT_EVENTS = {
   partial_hold: {
     title: 'Part of a hold (provisional, never confirmed)',
     ruleIds: [],
-    cast: anywhere(['narrowbody'], 600, 1400),
+    cast: anywhere(['narrowbody'], 600, 900),
     fly(route, random) {
       const pilot = depart(route, random);
       // Far enough out to be still airborne when the provisional event is withdrawn.
       const isWithin = (rangeKm: number) => () => distanceKm(pilot.state, route.to) < rangeKm;
       cruiseUntil(pilot, route.to, isWithin(320));
-      pilot.clearedFt = 19_000;
+      pilot.clearedFt = 22_000;
       cruiseUntil(pilot, route.to, isWithin(205));
       pilot.assignedKt = HOLDING_KT;
       cruiseUntil(pilot, route.to, isWithin(175));

@@ -25,7 +25,7 @@ export const MILITARY_ACTIVITY = {
       pilot.cueS = pilot.state.atS - MINUTE_S;
       pilot.dueS = pilot.state.atS + THRESHOLDS.on_station.minDurationS;
       const leaveAtS = pilot.state.atS + between(random, 2.5, 3) * HOUR_S;
-      const legKm = between(random, 50, 75);
+      const legKm = between(random, 38, 50);
       pilot.assignedKt = 380;
       while (pilot.state.atS < leaveAtS) racetrackLap(pilot, legKm, -1);
       pilot.assignedKt = null;
