@@ -3,10 +3,10 @@ import type { Map as Leaflet } from 'leaflet';
 import { useEffect, useRef } from 'react';
 import { chartOf } from './chart';
 import { MAP_COLORS } from './mapColors';
-import type * as Painter from './paintBaseMap';
+import type { paintBaseMap } from './paintBaseMap';
 
 // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would unpack the outlines at start-up
-const loadPainter = () => require('./paintBaseMap') as typeof Painter;
+const loadPainter = () => require('./paintBaseMap') as { paintBaseMap: typeof paintBaseMap };
 
 /** Takes the place of tiles: a canvas under the map, painted from bundled data whenever the map moves. */
 export function BaseMap({ map }: { map: Leaflet }) {
