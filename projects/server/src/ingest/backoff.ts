@@ -42,6 +42,10 @@ export class Backoff {
     return [null, url].every((scope) => (this.pauses[keyOf(feed, scope)]?.untilS ?? 0) <= nowS);
   }
 
+  failuresOf(feed: FeedSettings, url: string): number {
+    return this.pauses[keyOf(feed, url)]?.failures ?? 0;
+  }
+
   succeeded(feed: FeedSettings, url: string): void {
     for (const scope of [null, url]) delete this.pauses[keyOf(feed, scope)];
   }

@@ -82,6 +82,12 @@ test('a malformed aircraft costs only its own row', async () => {
   expect((await pollBetween(pollerOf([server.feed('a')]), 0)).reports).toMatchObject([{ icao24: '400001' }]);
 });
 
+test('a reply of nothing but malformed aircraft is logged', async () => {
+  server.answers.a = json({ now: SAMPLE_TIME, aircraft: [{ address: '400001' }] });
+  await pollBetween(pollerOf([server.feed('a')]), 0);
+  expect(logger.warn).toHaveBeenCalledWith('Feed a: most rows are malformed', { skippedRows: 1 });
+});
+
 test('an empty list is no fault', async () => {
   server.answers.a = json({ now: SAMPLE_TIME * 1000, ac: [] });
   expect(await pollBetween(pollerOf([server.feed('a')]), 0, 30)).toEqual({
@@ -147,11 +153,12 @@ test('a good reply ends the back-off', async () => {
   expect(poller.pauses()).toEqual({});
 });
 
-test("one broken URL leaves the feed's others alone", async () => {
+test("one broken URL leaves the feed's others alone, and is called after them", async () => {
   server.answers.broken = status(404);
   await pollBetween(pollerOf([server.feed('a', ['broken', 'sound'])]), 0, 30);
   expect(server.callTimes('broken')).toEqual([0, 20]);
   expect(server.callTimes('sound')).toEqual([0, 10, 20, 30]);
+  expect(server.requests.find(({ elapsedS }) => elapsedS === 20).path).toBe('sound');
 });
 
 test('a 429 pauses the whole feed, which then goes on with the URL that was refused', async () => {

@@ -52,7 +52,9 @@ export class FeedPoller {
   private async callFeed(feed: FeedSettings, queue: Set<string>, beatS: number): Promise<void> {
     if (this.busyFeeds.has(feed)) return;
     this.busyFeeds.add(feed);
-    for (const url of [...queue]) {
+    // A URL that failed last time may hang again, and must not keep the sound ones waiting.
+    const failuresOf = (url: string) => this.backoff.failuresOf(feed, url);
+    for (const url of [...queue].sort((a, b) => failuresOf(a) - failuresOf(b))) {
       if (!this.backoff.allows(feed, url, beatS)) continue;
       try {
         const reports = await fetchReports(feed, url, this.services);

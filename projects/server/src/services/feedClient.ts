@@ -1,4 +1,5 @@
 import { MINUTE_S } from '@oddtrack/shared';
+import * as logger from 'firebase-functions/logger';
 import type { Report } from '../detector/report';
 import { parseSnapshot } from '../feed/snapshot';
 import { download } from './download';
@@ -24,10 +25,11 @@ export async function fetchReports(
     timeoutMs: TIMEOUT_MS,
     maxMb: MAX_REPLY_MB,
   });
-  const { nowS, reports } = parseSnapshot(JSON.parse(text), feed.id);
+  const { nowS, reports, skippedRows } = parseSnapshot(JSON.parse(text), feed.id);
   const ageS = Math.round((await clock.nowS()) - nowS);
   if (Math.abs(ageS) > MAX_CLOCK_DIFFERENCE_S) {
     throw new Error(`The feed's "now" is ${Math.abs(ageS)} s ${ageS > 0 ? 'old' : 'ahead'}.`);
   }
+  if (skippedRows > reports.length) logger.warn(`Feed ${feed.id}: most rows are malformed`, { skippedRows });
   return reports;
 }

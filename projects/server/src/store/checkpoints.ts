@@ -1,8 +1,7 @@
 import { HOUR_S } from '@oddtrack/shared';
 import type { Detector, SavedState } from '../detector/types';
 import type { Database, PlannedWrite } from './database';
-import type { TrackChunk } from './flightWrites';
-import { planOpenChunks } from './livePoints';
+import { planOpenChunks, type OpenChunk } from './livePoints';
 import { editionAfter, type Manifest } from './manifest';
 import { planBlobWrites, readBlob, type BlobAddress, type Edition } from './packing/blobs';
 import { shardOf } from './packing/shards';
@@ -35,7 +34,7 @@ function commonAddress(edition: Edition): BlobAddress {
 export function planCheckpoint(
   manifest: Manifest,
   detector: Detector,
-  openChunks: TrackChunk[],
+  openChunks: OpenChunk[],
 ): PlannedCheckpoint {
   const { serial: lastTick, nowS } = manifest.latest!;
   const { edition: checkpoint, writes } = planOpenChunks(editionAfter(manifest.checkpoint, nowS), openChunks);
