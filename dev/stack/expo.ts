@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import express, { type RequestHandler } from 'express';
 import getPort, { portNumbers } from 'get-port';
 import { createProxyMiddleware } from 'http-proxy-middleware';
@@ -9,15 +10,17 @@ import { runTool, startTool, type Tool } from './tool';
 
 const METRO_LINES = {
   readyLine: /Waiting on http/,
-  // Lines that begin with a bar warn of images in Leaflet's stylesheet, which the map never shows.
-  routineLine: /^\| |^Logs for your project|^Web Bundled|% \( *\d+\/\d+\)$/,
+  // The resources are images in Leaflet's stylesheet, which the map never shows.
+  routineLine: /local resources in CSS|^\|\s*$|^Logs for your project|^Web Bundled|% \( *\d+\/\d+\)$/,
 };
 const USUAL_METRO_PORT = 8081;
+/** Left to itself, Metro would bundle on only one of two cores. */
+const ALL_CORES = ['--max-workers', `${Math.min(availableParallelism(), 8)}`];
 
 function expo(folder: string, args: string[], env?: Tool['env']): Tool {
   return {
     name: 'Expo',
-    command: [process.execPath, projectPath('node_modules/expo/bin/cli'), ...args],
+    command: [process.execPath, projectPath('node_modules/expo/bin/cli'), ...args, ...ALL_CORES],
     cwd: projectPath(folder),
     env: {
       EXPO_OFFLINE: '1',

@@ -6,6 +6,8 @@ import treeKill from 'tree-kill';
 import type { Lifetime } from './lifetime';
 
 const LINES_KEPT_FOR_ERRORS = 25;
+/** A quoted line of source, which belongs to the message above it. */
+const CODE_FRAME_LINE = /^[|> ]*\d* \|/;
 
 export interface Tool {
   name: string;
@@ -51,9 +53,11 @@ interface LastingTool extends Tool {
 export function startTool(lifetime: Lifetime, tool: LastingTool): Promise<void> {
   return new Promise((resolve) => {
     let isReady = false;
+    let isRoutine = false;
     const onLine = (line: string) => {
       if (tool.fatalLine?.test(line)) return lifetime.fail(new Error(`${tool.name} failed:\n${line}`));
-      if (isReady && line.trim() && !tool.routineLine?.test(line)) tool.onLine?.(line);
+      if (!CODE_FRAME_LINE.test(line)) isRoutine = tool.routineLine?.test(line) ?? false;
+      if (isReady && !isRoutine && line.trim()) tool.onLine?.(line);
       isReady ||= tool.readyLine.test(line);
       if (isReady) resolve();
     };

@@ -47,7 +47,7 @@ export function cruiseFor(pilot: Pilot, runway: Runway, durationS: number): void
   cruiseUntil(pilot, runway, () => pilot.state.atS >= endS);
 }
 
-export function levelOff(pilot: Pilot, runway: Runway): void {
+function levelOff(pilot: Pilot, runway: Runway): void {
   cruiseUntil(pilot, runway, () => Math.abs(pilot.state.altFt - pilot.clearedFt) < 50);
 }
 
