@@ -1,16 +1,15 @@
-import { once } from '@oddtrack/shared';
 import { createStore } from '../store';
 import { createApiClient } from './api/client';
 import { createQueryClient } from './api/queryClient';
 import { createTransport } from './api/transport';
 import { createBillingService } from './billing/billingService';
-import { loadInstall } from './install';
+import { installIn } from './install';
 import type { DeviceServices } from './types';
 
 /** Builds the app's own services on those that the entry point handed in. */
 export function assembleServices(device: DeviceServices) {
   const { store, persistor } = createStore();
-  const getInstall = once(() => loadInstall(device.vault));
+  const getInstall = installIn(device.vault);
   const send = createTransport(device.apiUrl, getInstall);
   const billing = createBillingService(device.storePort, send, store);
   const api = createApiClient(send, {

@@ -15,7 +15,17 @@ export interface Install {
   secret: string;
 }
 
-export async function loadInstall(vault: Vault): Promise<Install> {
+/** Reads the vault once. A locked keychain refuses, so a failure is not remembered. */
+export function installIn(vault: Vault): () => Promise<Install> {
+  let loading: Promise<Install> | undefined;
+  return () =>
+    (loading ??= loadInstall(vault).catch((error: unknown) => {
+      loading = undefined;
+      throw error;
+    }));
+}
+
+async function loadInstall(vault: Vault): Promise<Install> {
   const [id, secret] = (await vault.get(VAULT_KEY))?.split(' ') ?? [];
   if (id && secret) return { id, secret };
 
