@@ -12,10 +12,12 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', tone = 'text', color, style, ...props }: Props) {
   const colors = useColors();
+  // On iOS a fixed line that misses its box by a rounding error never fits, and the text shrinks to 4 points.
+  const fitted = props.adjustsFontSizeToFit && { lineHeight: undefined, minHeight: TYPE[variant].lineHeight };
   return (
     <NativeText
       maxFontSizeMultiplier={variant === 'title' ? 1.3 : 2}
-      style={[styles[variant], { color: color ?? colors[tone] }, style]}
+      style={[styles[variant], { color: color ?? colors[tone] }, style, fitted]}
       {...props}
     />
   );
