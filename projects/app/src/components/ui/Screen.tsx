@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { GUTTER } from '../../theme/metrics';
 import { themedStyles } from '../../theme/useTheme';
@@ -34,7 +34,10 @@ export function Screen({ title, kind = 'tab', actions, children }: Props) {
         </Text>
         {actions}
       </View>
-      {children}
+      {/* An edge-to-edge Android window does not shrink for the keyboard. On iOS each scroll view makes room. */}
+      <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={styles.body}>
+        {children}
+      </KeyboardAvoidingView>
     </SafeAreaView>
   );
 }
@@ -56,4 +59,5 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: 10,
   },
   title: { flex: 1 },
+  body: { flex: 1 },
 }));
