@@ -1,7 +1,15 @@
-import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type LinkingOptions,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 import { ProUpkeep } from '../components/pro/ProUpkeep';
 import { AirportActivityScreen } from '../screens/AirportActivityScreen';
 import { CreditsScreen } from '../screens/CreditsScreen';
@@ -23,13 +31,30 @@ function recolour(base: Theme, { ground, card, border, text, accent }: Palette):
 
 const THEMES = { light: recolour(DefaultTheme, PALETTES.light), dark: recolour(DarkTheme, PALETTES.dark) };
 
+const navigation = createNavigationContainerRef<StackRoutes>();
+
+const linking: LinkingOptions<StackRoutes> = {
+  ...LINKING,
+  // The default drops the link that launched the app when the system takes over 150 ms to name it.
+  getInitialURL: () => Linking.getInitialURL(),
+  subscribe(open) {
+    const subscription = Linking.addEventListener('url', ({ url }) => {
+      // Otherwise iOS would open the link inside whatever sheet was left up.
+      if (navigation.isReady()) navigation.navigate('Tabs', undefined, { pop: true });
+      open(url);
+    });
+    return () => subscription.remove();
+  },
+};
+
 export function AppNavigation({ onReady }: { onReady: () => void }) {
   const { t } = useTranslation();
   const [ready, setReady] = useState(false);
   return (
     <NavigationContainer
       theme={THEMES[useScheme()]}
-      linking={LINKING}
+      ref={navigation}
+      linking={linking}
       documentTitle={{ formatter: () => t('appName') }}
       onReady={() => {
         setReady(true);

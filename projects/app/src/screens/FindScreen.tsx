@@ -16,6 +16,7 @@ import { SearchField } from '../components/ui/SearchField';
 import { Text } from '../components/ui/Text';
 import { useServices } from '../context/ServicesContext';
 import { useFoundFlights } from '../hooks/queries/useFoundFlights';
+import { useCloseOnLeave } from '../hooks/useCloseOnLeave';
 import { useFindDay } from '../hooks/useFindDay';
 import { useTier } from '../hooks/useTier';
 import { GUTTER } from '../theme/metrics';
@@ -34,6 +35,7 @@ export function FindScreen() {
   const [picker, setPicker] = useState<'date' | 'airport' | null>(null);
   const found = useFoundFlights(query, day);
   const searchable = compactCode(text).length >= MIN_CODE_LENGTH;
+  useCloseOnLeave(() => setPicker(null));
 
   function type(typed: string) {
     setText(typed);

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useCloseOnLeave } from '../../hooks/useCloseOnLeave';
 import { airportChoices } from '../../lib/airportChoices';
 import { useStored } from '../../store';
 import { savedAirportSchema, type SavedAirport } from '../../store/settings';
@@ -31,6 +32,7 @@ export function AirportPicker({ title, onPick, onClose }: Props) {
   const searchedText = useDeferredValue(text);
   const groups = useMemo(() => airportChoices(searchedText, homeIcao), [searchedText, homeIcao]);
   const list = useRef<ScrollView>(null);
+  useCloseOnLeave(onClose);
 
   function search(typed: string) {
     setText(typed);
