@@ -1,17 +1,12 @@
-import { Fragment, memo, useEffect, useRef, useState } from 'react';
-import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
-import MapView, { Polyline, type Region } from 'react-native-maps';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import MapView, { type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
-import {
-  DASH_PATTERN,
-  lineWidthOf,
-  REFRAME_MS,
-  type MapFrame,
-  type MapLine,
-  type MapViewProps,
-} from '../components/map/scene';
+import { REFRAME_MS, type MapFrame, type MapViewProps } from '../components/map/scene';
 import { useScheme } from '../theme/useTheme';
-import { AircraftMarker, PinMarker, toLatLng } from './NativeMarkers';
+import { MapContents } from './MapContents';
+import { toLatLng } from './NativeMarkers';
 
 /** The platforms centre a tall region differently. Both fit a thin strip through the frame's centre exactly. */
 const STRIP_SHARE = 0.01;
@@ -26,17 +21,19 @@ function frameOf({ latitude, longitude, latitudeDelta, longitudeDelta }: Region)
   return { centre: { lat: latitude, lon: longitude }, latSpanDeg: latitudeDelta, lonSpanDeg };
 }
 
-export function NativeMap({
-  label,
-  frame,
-  coveredHeight = 0,
-  lines = [],
-  pins = [],
-  aircraft,
-  interactive,
-  onSettled,
-}: MapViewProps) {
-  const scheme = useScheme();
+export function NativeMap(props: MapViewProps) {
+  return Platform.OS === 'android' ? <AndroidMap {...props} /> : <FramedMap {...props} />;
+}
+
+/** The library gives Google Maps its colour scheme only once, and restores a covered map with outdated lines. Each calls for a new map. */
+function AndroidMap(props: MapViewProps) {
+  const isFocused = useIsFocused();
+  const [seen, setSeen] = useState({ isFocused, returns: 0 });
+  if (seen.isFocused !== isFocused) setSeen({ isFocused, returns: seen.returns + Number(isFocused) });
+  return <FramedMap key={`${useScheme()} ${seen.returns}`} {...props} />;
+}
+
+function FramedMap({ label, frame, coveredHeight = 0, interactive, onSettled, ...contents }: MapViewProps) {
   // Whatever is laid over a backdrop changes at once, so the backdrop does too.
   const glides = !useReducedMotion() && interactive;
   const map = useRef<MapView>(null);
@@ -55,14 +52,6 @@ export function NativeMap({
     });
     return () => cancelAnimationFrame(request);
   }, [isReady, frame, glides]);
-
-  // On Android the library loses track of its children when one is inserted between others, so they are replaced together.
-  const contents = [
-    scheme,
-    aircraft?.silhouette,
-    ...lines.map(({ id, dashed }) => `${id} ${dashed}`),
-    ...pins.map(({ id, color, code, featured }) => `${id} ${color} ${code} ${featured}`),
-  ].join();
 
   return (
     <View
@@ -85,31 +74,10 @@ export function NativeMap({
         onMapReady={() => setIsLoaded(true)}
         onRegionChangeComplete={(region) => onSettled?.(frameOf(region))}
       >
-        <Fragment key={contents}>
-          {lines.map((line) => (
-            <Line key={line.id} line={line} />
-          ))}
-          {pins.map((pin) => (
-            <PinMarker key={pin.id} pin={pin} />
-          ))}
-          {aircraft && <AircraftMarker aircraft={aircraft} />}
-        </Fragment>
+        <MapContents {...contents} />
       </MapView>
     </View>
   );
 }
-
-const Line = memo(function Line({ line }: { line: MapLine }) {
-  const shape = {
-    coordinates: line.points.map(toLatLng),
-    strokeColor: line.color,
-    strokeWidth: lineWidthOf(line),
-  };
-  if (!line.dashed) return <Polyline {...shape} />;
-  // Google Maps counts dashes in raw pixels, and draws dots unless the cap is square.
-  const scale = Platform.OS === 'android' ? PixelRatio.get() : 1;
-  const pattern = DASH_PATTERN.map((length) => length * scale);
-  return <Polyline {...shape} lineCap="butt" lineDashPattern={pattern} />;
-});
 
 const styles = StyleSheet.create({ backdrop: { pointerEvents: 'none' } });

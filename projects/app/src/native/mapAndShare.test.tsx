@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { PixelRatio, Platform, Share } from 'react-native';
+import { AppState, PixelRatio, Platform, Share, useColorScheme } from 'react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
 import { replayedAircraft } from '../components/flight/replayedAircraft';
 import { trackLines } from '../components/map/trackLines';
@@ -8,6 +9,8 @@ import { straightTrack } from '../test-utils/tracks';
 import { PALETTES } from '../theme/colors';
 import { NativeMap } from './NativeMap';
 import { nativeShare } from './nativeShare';
+
+jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
 
 const FRAME = { centre: { lat: 51, lon: -1 }, latSpanDeg: 2, lonSpanDeg: 3 };
 const TRACK = straightTrack({ courseDeg: 180 }).filter(({ t }) => t <= 100 || t >= 400);
@@ -23,7 +26,10 @@ function becomeReady() {
   settle();
 }
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  AppState.addEventListener.mockReturnValue({ remove() {} });
+});
 afterEach(() => jest.restoreAllMocks().useRealTimers());
 
 describe('NativeMap', () => {
@@ -108,6 +114,40 @@ describe('NativeMap', () => {
       longitudeDelta: -350,
     });
     expect(onSettled).toHaveBeenCalledWith({ centre: { lat: 40, lon: 179 }, latSpanDeg: 8, lonSpanDeg: 10 });
+  });
+
+  it.each([
+    ['ios', 1],
+    ['android', 3],
+  ])('on %s, takes %i native maps for a return to its screen and a change to dark', (system, count) => {
+    jest.replaceProperty(Platform, 'OS', system);
+    render(mapOf());
+    const maps = [
+      [true, 'light'],
+      [false, 'light'],
+      [true, 'light'],
+      [true, 'dark'],
+    ].map(([isFocused, scheme]) => {
+      useIsFocused.mockReturnValue(isFocused);
+      useColorScheme.mockReturnValue(scheme);
+      screen.rerender(mapOf());
+      return screen.UNSAFE_getByType(MapView).instance;
+    });
+    expect(new Set(maps).size).toBe(count);
+  });
+
+  it('draws what arrived in the background only once the app is back', () => {
+    const enter = (state) => {
+      AppState.currentState = state;
+      act(() => AppState.addEventListener.mock.lastCall[1](state));
+    };
+    render(mapOf({ lines: LINES.slice(0, 1) }));
+    becomeReady();
+    enter('background');
+    screen.rerender(mapOf({ lines: LINES }));
+    expect(propsOf(Polyline)).toHaveLength(1);
+    enter('active');
+    expect(propsOf(Polyline)).toHaveLength(3);
   });
 
   it('takes no gestures as a backdrop', () => {
