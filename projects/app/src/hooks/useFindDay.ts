@@ -3,7 +3,7 @@ import { fromUnixTime } from 'date-fns/fromUnixTime';
 import { startOfDay } from 'date-fns/startOfDay';
 import { useState } from 'react';
 import { earliestDay } from '../lib/findDays';
-import { useFromClock } from './useNowS';
+import { useFromClock } from './useFromClock';
 import { useTier } from './useTier';
 
 /** The day to search: today until another is picked, and within the tier's limits as midnights pass or Pro ends. */

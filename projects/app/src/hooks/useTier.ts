@@ -1,7 +1,7 @@
 import type { Tier } from '@oddtrack/shared';
 import { useStored } from '../store';
 import { tierOf } from '../store/entitlement';
-import { useFromClock } from './useNowS';
+import { useFromClock } from './useFromClock';
 
 export function useTier(): Tier {
   const cached = useStored((state) => state.entitlement.cached);

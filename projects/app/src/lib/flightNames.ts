@@ -1,4 +1,5 @@
 import type { Flight } from '@oddtrack/shared';
+import type { Aircraft, AirportLabel } from '@oddtrack/shared';
 
 /** Callsign and registration, without saying the same thing twice. The address stands in when there is neither. */
 export function identityLine({ callsign, aircraft: { registration }, icao24 }: Flight): string {
@@ -9,6 +10,15 @@ export function identityLine({ callsign, aircraft: { registration }, icao24 }: F
 }
 
 /** Empty when neither is known. */
-export function operatorAndType({ aircraft: { operator, typeName, typeCode } }: Flight): string {
-  return [operator, typeName ?? typeCode].filter(Boolean).join(' · ');
+export function operatorAndType({ aircraft }: Flight): string {
+  return [aircraft.operator, typeOf(aircraft)].filter(Boolean).join(' · ');
+}
+
+export function typeOf({ typeName, typeCode }: Aircraft): string | null {
+  return typeName ?? typeCode;
+}
+
+/** The code that travellers know, where there is one. */
+export function airportCode({ iata, icao }: Pick<AirportLabel, 'iata' | 'icao'>): string {
+  return iata ?? icao;
 }

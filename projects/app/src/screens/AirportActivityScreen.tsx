@@ -1,22 +1,18 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Radar from 'lucide-react-native/icons/radar';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { ActivityList } from '../components/airport/ActivityList';
-import { OfflineBanner } from '../components/connection/OfflineBanner';
-import { StaleBanner } from '../components/connection/StaleBanner';
-import { UnreachableNotice } from '../components/connection/UnreachableNotice';
+import { Awaiting } from '../components/connection/Awaiting';
+import { ConnectionBanner } from '../components/connection/ConnectionBanner';
 import { IconButton } from '../components/ui/IconButton';
 import { Notice } from '../components/ui/Notice';
 import { Screen } from '../components/ui/Screen';
-import { Spinner } from '../components/ui/Spinner';
 import { useAirportActivity } from '../hooks/queries/useAirportActivity';
 import { useIsUnreachable } from '../hooks/queries/useIsUnreachable';
+import { refusalOf } from '../lib/linkRefusal';
 import type { StackScreenProps } from '../navigation/types';
-import { isFinalRefusal } from '../services/api/queryClient';
 import { savedAirportSchema, settingsChanged } from '../store/settings';
-import { GUTTER } from '../theme/metrics';
 
 export function AirportActivityScreen({ route, navigation }: StackScreenProps<'AirportActivity'>) {
   const { icao, eventId } = route.params;
@@ -29,12 +25,10 @@ export function AirportActivityScreen({ route, navigation }: StackScreenProps<'A
   if (!activity) {
     return (
       <Screen kind="pushed" title={t('title')}>
-        {isFinalRefusal(query.error) ? (
+        {refusalOf(query.error) === 'unknown' ? (
           <Notice icon={MapPinOff} title={t('unknown.title')} body={t('unknown.body')} />
-        ) : unreachable ? (
-          <UnreachableNotice onRetry={() => void query.refetch()} />
         ) : (
-          <Spinner />
+          <Awaiting unreachable={unreachable} />
         )}
       </Screen>
     );
@@ -52,14 +46,8 @@ export function AirportActivityScreen({ route, navigation }: StackScreenProps<'A
       title={t('title')}
       actions={<IconButton icon={Radar} label={t('radar')} onPress={showOnRadar} />}
     >
-      {unreachable ? (
-        <OfflineBanner paused style={styles.banner} />
-      ) : (
-        <StaleBanner freshness={activity.freshness} style={styles.banner} />
-      )}
+      <ConnectionBanner pinned live unreachable={unreachable} freshness={activity.freshness} />
       <ActivityList activity={activity} episodeWanted={eventId !== undefined} outdated={outdated} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ banner: { marginHorizontal: GUTTER, marginBottom: 10 } });

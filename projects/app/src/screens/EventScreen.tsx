@@ -6,7 +6,7 @@ import type { StackScreenProps } from '../navigation/types';
 
 export function EventScreen({ route, navigation }: StackScreenProps<'Event'>) {
   const { eventId } = route.params;
-  const { event, record, refusal, openableFlightId, isUnreachable, retry } = useEventFlight(eventId);
+  const { event, record, refusal, openableFlightId, unreachable } = useEventFlight(eventId);
 
   // A cluster has no flight of its own, so its link leads on to its airport.
   const clusterIcao = event?.flight === null ? event.airportIcao : null;
@@ -15,21 +15,14 @@ export function EventScreen({ route, navigation }: StackScreenProps<'Event'>) {
   }, [navigation, clusterIcao, eventId]);
 
   if (refusal || !record) {
-    return (
-      <NoFlight
-        refusal={refusal}
-        openableFlightId={openableFlightId}
-        isUnreachable={isUnreachable}
-        onRetry={retry}
-      />
-    );
+    return <NoFlight refusal={refusal} openableFlightId={openableFlightId} unreachable={unreachable} />;
   }
   return (
     <FlightDetail
       record={record}
       eventId={eventId}
       isPreview={openableFlightId === undefined}
-      isUnreachable={isUnreachable}
+      unreachable={unreachable}
     />
   );
 }

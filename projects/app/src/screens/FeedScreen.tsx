@@ -4,8 +4,8 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { CardListHandle } from '../components/feed/CardList';
-import { feedStyles } from '../components/feed/feedStyles';
 import { HighlightsList } from '../components/feed/HighlightsList';
 import { LatestList } from '../components/feed/LatestList';
 import { ActiveFilters } from '../components/filters/ActiveFilters';
@@ -15,6 +15,7 @@ import { Screen } from '../components/ui/Screen';
 import { Segmented } from '../components/ui/Segmented';
 import { useEventFilter } from '../hooks/useEventFilter';
 import { useLeftOffAt } from '../hooks/useLeftOffAt';
+import { GUTTER } from '../theme/metrics';
 
 const VIEWS = ['latest', 'highlights'] as const;
 
@@ -45,15 +46,11 @@ export function FeedScreen() {
         options={VIEWS.map((value) => ({ value, label: t(`view.${value}`) }))}
         value={view}
         onChange={setView}
-        style={feedStyles.inset}
+        style={styles.views}
       />
       <ActiveFilters prefs={filters.prefs} />
       {filters.locationProblem && (
-        <Banner
-          icon={MapPinOff}
-          message={t(`filters:location.${filters.locationProblem}`)}
-          style={feedStyles.banner}
-        />
+        <Banner icon={MapPinOff} message={t(`filters:location.${filters.locationProblem}`)} pinned />
       )}
       {/* The key starts a list at its top when the filters change. */}
       {view === 'latest' ? (
@@ -64,3 +61,5 @@ export function FeedScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ views: { marginHorizontal: GUTTER } });

@@ -4,11 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { ChipChoices } from '../components/filters/ChipChoices';
 import { EventTypeFilter } from '../components/filters/EventTypeFilter';
 import { LocationFilter } from '../components/filters/LocationFilter';
-import { SelectionCount } from '../components/filters/SelectionCount';
 import { Button } from '../components/ui/Button';
-import { Chip, ChipGroup } from '../components/ui/Chip';
 import { IconButton } from '../components/ui/IconButton';
 import { RowGroup } from '../components/ui/Row';
 import { Screen } from '../components/ui/Screen';
@@ -17,7 +16,6 @@ import { SectionScroll } from '../components/ui/SectionScroll';
 import { SwitchRow } from '../components/ui/SwitchRow';
 import { useEventFilter } from '../hooks/useEventFilter';
 import { useWording } from '../hooks/useWording';
-import { toggled } from '../lib/filterPrefs';
 import type { StackScreenProps } from '../navigation/types';
 import { filtersChanged, NO_FILTERS, type FilterPrefs } from '../store/filters';
 import { GUTTER } from '../theme/metrics';
@@ -30,7 +28,6 @@ export function FiltersScreen({ navigation }: StackScreenProps<'Filters'>) {
   const wording = useWording();
   const [draft, setDraft] = useState(useEventFilter().prefs);
   const change = (part: Partial<FilterPrefs>) => setDraft((current) => ({ ...current, ...part }));
-  const { categories } = draft;
 
   function apply() {
     dispatch(filtersChanged(draft));
@@ -51,17 +48,13 @@ export function FiltersScreen({ navigation }: StackScreenProps<'Filters'>) {
       <SectionScroll>
         <LocationFilter draft={draft} onChange={change} />
         <EventTypeFilter draft={draft} onChange={change} />
-        <Section title={t('aircraft')} accessory={<SelectionCount count={categories.length} />}>
-          <ChipGroup>
-            {AIRCRAFT_CATEGORIES.map((category) => (
-              <Chip
-                key={category}
-                label={wording.categoryName(category)}
-                selected={categories.includes(category)}
-                onPress={() => change({ categories: toggled(categories, category) })}
-              />
-            ))}
-          </ChipGroup>
+        <Section title={t('aircraft')} note={t('selected', { count: draft.categories.length })}>
+          <ChipChoices
+            options={AIRCRAFT_CATEGORIES}
+            chosen={draft.categories}
+            nameOf={wording.categoryName}
+            onChange={(categories) => change({ categories })}
+          />
         </Section>
         <RowGroup>
           <SwitchRow

@@ -24,6 +24,7 @@ export const TYPE = {
   title: { fontFamily: FONT.extraBold, fontSize: 30, lineHeight: 36, letterSpacing: -0.9 },
   heading: { fontFamily: FONT.extraBold, fontSize: 21, lineHeight: 26, letterSpacing: -0.45 },
   headline: { fontFamily: FONT.bold, fontSize: 17, lineHeight: 22, letterSpacing: -0.25 },
+  item: { fontFamily: FONT.semiBold, fontSize: 15, lineHeight: 19 },
   body: { fontFamily: FONT.regular, fontSize: 15, lineHeight: 21 },
   label: { fontFamily: FONT.semiBold, fontSize: 14, lineHeight: 19 },
   caption: { fontFamily: FONT.medium, fontSize: 13, lineHeight: 18 },

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useOpenEvent } from '../../hooks/useOpenEvent';
 import { useWording } from '../../hooks/useWording';
 import type { AirportClock } from '../../lib/airportClock';
+import { listingTime } from '../../lib/cardStory';
 import { identityLine } from '../../lib/flightNames';
 import { useColors } from '../../theme/useTheme';
 import { TimeAgo } from '../event/TimeAgo';
@@ -28,7 +29,7 @@ export const ActivityRow = memo(function ActivityRow({ event, outdated, clock }:
   const wording = useWording();
   const openEvent = useOpenEvent();
   const { flight } = event;
-  const listedAt = event.confirmedAt ?? event.eventTime;
+  const listedAt = listingTime(event);
   const wentAround = event.ruleId === 'go_around';
   const Icon = wentAround ? PlaneTakeoff : Repeat;
   const runway = wentAround && event.facts.runway;
@@ -44,7 +45,7 @@ export const ActivityRow = memo(function ActivityRow({ event, outdated, clock }:
       <Icon size={20} color={colors.family.airport} />
       <View style={styles.words}>
         <View style={styles.topLine}>
-          <Text variant="label" style={styles.title}>
+          <Text variant="item" style={styles.title}>
             {wentAround ? t('wentAround') : wording.chapter(event)}
           </Text>
           {flight?.status === 'airborne' && !outdated && <Badge tone="live" label={t('common:badge.live')} />}
@@ -76,7 +77,7 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
   },
   words: { flex: 1, gap: 2 },
-  title: { flexShrink: 1, fontSize: 15 },
+  title: { flexShrink: 1 },
   topLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   when: { marginLeft: 'auto' },
 });

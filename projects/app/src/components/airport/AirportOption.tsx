@@ -1,6 +1,7 @@
 import type { Airport } from '@oddtrack/shared';
 import { countryName } from '@oddtrack/shared/reference/countries';
 import { View } from 'react-native';
+import { airportCode } from '../../lib/flightNames';
 import { tint } from '../../theme/colors';
 import { RADIUS } from '../../theme/metrics';
 import { FONT } from '../../theme/typography';
@@ -16,13 +17,11 @@ export function AirportOption({ airport, onPress }: { airport: Airport; onPress:
     <Tappable testID="airport-option" haptic onPress={onPress} style={styles.option}>
       <View style={styles.tile}>
         <Text variant="label" tone="accent" maxFontSizeMultiplier={1.4} style={styles.code}>
-          {iata ?? icao}
+          {airportCode(airport)}
         </Text>
       </View>
       <View style={styles.words}>
-        <Text variant="label" style={styles.name}>
-          {name}
-        </Text>
+        <Text variant="item">{name}</Text>
         <Text variant="caption" tone="muted">
           {iata ? `${place} · ${icao}` : place}
         </Text>
@@ -44,5 +43,4 @@ const useStyles = themedStyles((colors) => ({
   },
   code: { fontFamily: FONT.extraBold },
   words: { flex: 1, gap: 1 },
-  name: { fontSize: 15 },
 }));

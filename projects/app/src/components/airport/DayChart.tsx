@@ -28,14 +28,7 @@ export function DayChart({ hours, clock }: { hours: AirportActivity['hours']; cl
 
   const time = clock.time(peak.startsAt);
   return (
-    <Section
-      title={t('chart.title')}
-      accessory={
-        <Text variant="caption" tone="muted">
-          {t('chart.unit', { zone: t(`zone.${clock.zone}`) })}
-        </Text>
-      }
-    >
+    <Section title={t('chart.title')} note={t('chart.unit', { zone: t(`zone.${clock.zone}`) })}>
       <Card style={styles.card}>
         <View
           accessible

@@ -24,7 +24,7 @@ export function LastHour({ lastHour, usual }: Pick<AirportActivity, 'lastHour' |
         {ACTIVITY_KINDS.map((kind) => (
           <View key={kind} testID={`last-hour-${kind}`} accessible style={styles.line}>
             <Text variant="title">{lastHour[kind]}</Text>
-            <Text variant="label" style={styles.kind}>
+            <Text variant="item" style={styles.kind}>
               {t(`lastHour.${kind}`)}
             </Text>
             {usual && (
@@ -46,5 +46,5 @@ export function LastHour({ lastHour, usual }: Pick<AirportActivity, 'lastHour' |
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8, paddingVertical: 9 },
-  kind: { flexGrow: 1, fontSize: 15 },
+  kind: { flexGrow: 1 },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useWidth } from '../../hooks/useWidth';
+import { airportCode } from '../../lib/flightNames';
 import { RADIUS } from '../../theme/metrics';
 import { themedStyles, useColors } from '../../theme/useTheme';
 import { AltitudeLegend } from '../map/AltitudeLegend';
@@ -29,7 +30,7 @@ export function TracksMap({
   const [width, onLayout] = useWidth();
   const scene = useMemo(() => {
     const flown = tracks.map(({ eventId, track }) => ({ eventId, points: track.map(fromTrackRow) }));
-    const { icao, iata, name, lat, lon } = airport;
+    const { icao, name, lat, lon } = airport;
     return {
       frame: frameAround(
         [airport, ...flown.flatMap(({ points }) => points)],
@@ -39,7 +40,7 @@ export function TracksMap({
       lines: flown
         .flatMap(({ eventId, points }) => trackLines(eventId, points, colors))
         .map((line) => ({ ...line, width: FINE_LINE })),
-      pins: [{ id: icao, code: iata ?? icao, label: name, lat, lon, color: colors.family.airport }],
+      pins: [{ id: icao, code: airportCode(airport), label: name, lat, lon, color: colors.family.airport }],
     };
   }, [airport, tracks, width, colors]);
 

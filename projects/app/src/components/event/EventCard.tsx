@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useOpenEvent } from '../../hooks/useOpenEvent';
 import { useWording } from '../../hooks/useWording';
+import { listingTime } from '../../lib/cardStory';
 import { identityLine } from '../../lib/flightNames';
 import type { Tone } from '../../theme/colors';
 import { FONT } from '../../theme/typography';
@@ -52,7 +53,7 @@ export const EventCard = memo(function EventCard({ event, outdated = false, reas
         <View style={styles.fill}>
           <EventBadges event={event} live={flight?.status === 'airborne' && !outdated} />
         </View>
-        <TimeAgo epochS={event.confirmedAt ?? event.eventTime} />
+        <TimeAgo epochS={listingTime(event)} />
       </View>
       <Text variant="headline">{keepUnitsWithFigures(wording.headline(event))}</Text>
       <ContextLine text={wording.contextLine(event)} />

@@ -1,4 +1,4 @@
-import { useFromClock } from '../../hooks/useNowS';
+import { useFromClock } from '../../hooks/useFromClock';
 import { timeAgo } from '../../lib/timeAgo';
 import { Text } from '../ui/Text';
 

@@ -1,6 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { useImperativeHandle, useRef, type Ref } from 'react';
 import { FlatList, RefreshControl, StyleSheet, View, type FlatListProps } from 'react-native';
+import { useRefresh } from '../../hooks/queries/useRefresh';
 import { GUTTER } from '../../theme/metrics';
 import { useColors } from '../../theme/useTheme';
 
@@ -18,13 +19,8 @@ interface Props<T> extends Omit<FlatListProps<T>, 'onRefresh'> {
 export function CardList<T>({ onRefresh, ref, ...props }: Props<T>) {
   const colors = useColors();
   const list = useRef<FlatList<T>>(null);
-  const [refreshing, setRefreshing] = useState(false);
+  const { refreshing, refresh } = useRefresh(onRefresh);
   useScrollToTop(list);
-
-  function refresh() {
-    setRefreshing(true);
-    void onRefresh().finally(() => setRefreshing(false));
-  }
 
   useImperativeHandle(ref, () => ({
     refresh() {

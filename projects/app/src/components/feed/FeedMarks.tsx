@@ -21,7 +21,7 @@ export function LeftOffMark() {
 }
 
 export function EndMark() {
-  const { t } = useTranslation('feed');
+  const { t } = useTranslation(['feed', 'common']);
   const styles = useStyles();
   const navigation = useNavigation();
   const tier = useTier();
@@ -31,7 +31,7 @@ export function EndMark() {
         {t(`end.${tier}`)}
       </Text>
       {tier === 'free' && (
-        <Button kind="plain" label={t('end.upgrade')} onPress={() => navigation.navigate('Paywall')} />
+        <Button kind="plain" label={t('common:seeMonth')} onPress={() => navigation.navigate('Paywall')} />
       )}
     </View>
   );

@@ -3,19 +3,18 @@ import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useHighlights } from '../../hooks/queries/useHighlights';
-import { OfflineBanner } from '../connection/OfflineBanner';
+import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { EventCard } from '../event/EventCard';
 import { Text } from '../ui/Text';
 import { CardList, type CardListHandle } from './CardList';
 import { FeedPlaceholder } from './FeedPlaceholder';
-import { feedStyles } from './feedStyles';
 
 export function HighlightsList({ filter, ref }: { filter: EventFilter | null; ref: Ref<CardListHandle> }) {
   const { t } = useTranslation('feed');
   const { highlights, unreachable, refresh } = useHighlights(filter);
   return (
     <>
-      {unreachable && highlights && <OfflineBanner style={feedStyles.banner} />}
+      {highlights && <ConnectionBanner pinned unreachable={unreachable} />}
       <CardList
         ref={ref}
         data={highlights}
@@ -31,12 +30,7 @@ export function HighlightsList({ filter, ref }: { filter: EventFilter | null; re
           ) : null
         }
         ListEmptyComponent={
-          <FeedPlaceholder
-            filter={filter}
-            answered={highlights !== undefined}
-            unreachable={unreachable}
-            onRetry={refresh}
-          />
+          <FeedPlaceholder filter={filter} answered={highlights !== undefined} unreachable={unreachable} />
         }
         onRefresh={refresh}
       />

@@ -4,14 +4,12 @@ import { useFeed } from '../../hooks/queries/useFeed';
 import type { FilterInForce } from '../../hooks/useEventFilter';
 import { useTier } from '../../hooks/useTier';
 import { feedSeen } from '../../store/savedFeed';
-import { OfflineBanner } from '../connection/OfflineBanner';
-import { StaleBanner } from '../connection/StaleBanner';
+import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { EventCard } from '../event/EventCard';
 import { Spinner } from '../ui/Spinner';
 import { CardList, type CardListHandle } from './CardList';
 import { EndMark, LeftOffMark } from './FeedMarks';
 import { FeedPlaceholder } from './FeedPlaceholder';
-import { feedStyles } from './feedStyles';
 import { HappeningNow } from './HappeningNow';
 
 const TOP_ZONE = 200;
@@ -48,11 +46,7 @@ export function LatestList({ filters, leftOffAt, ref }: Props) {
 
   return (
     <>
-      {unreachable ? (
-        events && <OfflineBanner style={feedStyles.banner} />
-      ) : (
-        <StaleBanner freshness={freshness} style={feedStyles.banner} />
-      )}
+      {events && <ConnectionBanner pinned unreachable={unreachable} freshness={freshness} />}
       <CardList
         ref={ref}
         data={events}
@@ -68,7 +62,6 @@ export function LatestList({ filters, leftOffAt, ref }: Props) {
             filter={filters.filter}
             answered={events !== undefined}
             unreachable={unreachable}
-            onRetry={feed.refresh}
           />
         }
         ListFooterComponent={!reachesServer ? null : feed.hasMore ? <Spinner size="small" /> : <EndMark />}

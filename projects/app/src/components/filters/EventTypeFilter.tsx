@@ -8,18 +8,17 @@ import { useWording } from '../../hooks/useWording';
 import { includesAll, rulesOf, toggled } from '../../lib/filterPrefs';
 import { FAMILY_ICONS } from '../../theme/familyIcons';
 import { useColors } from '../../theme/useTheme';
-import { Chip, ChipGroup } from '../ui/Chip';
 import { RowGroup } from '../ui/Row';
 import { Section } from '../ui/Section';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
+import { ChipChoices } from './ChipChoices';
 import type { DraftProps } from './draft';
-import { SelectionCount } from './SelectionCount';
 
 export function EventTypeFilter(props: DraftProps) {
   const { t } = useTranslation('filters');
   return (
-    <Section title={t('eventTypes')} accessory={<SelectionCount count={props.draft.ruleIds.length} />}>
+    <Section title={t('eventTypes')} note={t('selected', { count: props.draft.ruleIds.length })}>
       <RowGroup>
         {FAMILIES.map((family) => (
           <FamilyChoice key={family} family={family} {...props} />
@@ -48,21 +47,17 @@ function FamilyChoice({ family, draft: { ruleIds }, onChange }: DraftProps & { f
         style={styles.header}
       >
         <Icon size={20} color={colors.family[family]} />
-        <Text variant="label" style={styles.name}>
+        <Text variant="item" style={styles.name}>
           {wording.familyName(family)}
         </Text>
         <Tick size={22} color={some ? colors.accent : colors.muted} strokeWidth={some ? 2.2 : 1.4} />
       </Tappable>
-      <ChipGroup>
-        {rules.map((rule) => (
-          <Chip
-            key={rule}
-            label={wording.ruleName(rule)}
-            selected={ruleIds.includes(rule)}
-            onPress={() => onChange({ ruleIds: toggled(ruleIds, rule) })}
-          />
-        ))}
-      </ChipGroup>
+      <ChipChoices
+        options={rules}
+        chosen={ruleIds}
+        nameOf={wording.ruleName}
+        onChange={(chosen) => onChange({ ruleIds: chosen })}
+      />
     </View>
   );
 }
@@ -70,5 +65,5 @@ function FamilyChoice({ family, draft: { ruleIds }, onChange }: DraftProps & { f
 const styles = StyleSheet.create({
   family: { paddingTop: 2, paddingBottom: 10 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  name: { flex: 1, fontSize: 15 },
+  name: { flex: 1 },
 });

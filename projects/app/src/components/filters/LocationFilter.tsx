@@ -4,7 +4,6 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWhereabouts } from '../../hooks/queries/useWhereabouts';
 import { useWording } from '../../hooks/useWording';
-import { toggled } from '../../lib/filterPrefs';
 import { problemWith, type LocationProblem } from '../../services/location';
 import { useStored } from '../../store';
 import { LOCATION_MODES, type FilterPrefs } from '../../store/filters';
@@ -14,6 +13,7 @@ import { Chip, ChipGroup } from '../ui/Chip';
 import { Section } from '../ui/Section';
 import { Segmented } from '../ui/Segmented';
 import { Text } from '../ui/Text';
+import { ChipChoices } from './ChipChoices';
 import { CountryChoice } from './CountryChoice';
 import type { DraftProps } from './draft';
 
@@ -25,7 +25,7 @@ export function LocationFilter({ draft, onChange }: DraftProps) {
   const [problem, setProblem] = useState<LocationProblem | null>(null);
   const [pickingHome, setPickingHome] = useState(false);
   const lastChosen = useRef(draft.locationMode);
-  const { locationMode: mode, continents } = draft;
+  const mode = draft.locationMode;
 
   async function choose(locationMode: FilterPrefs['locationMode']) {
     lastChosen.current = locationMode;
@@ -70,16 +70,12 @@ export function LocationFilter({ draft, onChange }: DraftProps) {
         </>
       )}
       {mode === 'continents' && (
-        <ChipGroup>
-          {CONTINENTS.map((code) => (
-            <Chip
-              key={code}
-              label={wording.continentName(code)}
-              selected={continents.includes(code)}
-              onPress={() => onChange({ continents: toggled(continents, code) })}
-            />
-          ))}
-        </ChipGroup>
+        <ChipChoices
+          options={CONTINENTS}
+          chosen={draft.continents}
+          nameOf={wording.continentName}
+          onChange={(continents) => onChange({ continents })}
+        />
       )}
       {mode === 'countries' && <CountryChoice draft={draft} onChange={onChange} />}
       {pickingHome && (

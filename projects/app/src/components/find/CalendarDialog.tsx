@@ -35,7 +35,7 @@ export function CalendarDialog({ onClose, onUpgrade, children }: Props) {
           </View>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             {children}
-            {onUpgrade && <Button kind="plain" label={t('upgrade')} onPress={onUpgrade} />}
+            {onUpgrade && <Button kind="plain" label={t('common:seeMonth')} onPress={onUpgrade} />}
           </ScrollView>
         </View>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />

@@ -6,14 +6,12 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { useIsUnreachable } from '../../hooks/queries/useIsUnreachable';
 import { useTier } from '../../hooks/useTier';
-import { OfflineBanner } from '../connection/OfflineBanner';
-import { UnreachableNotice } from '../connection/UnreachableNotice';
+import { Awaiting } from '../connection/Awaiting';
+import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { Banner } from '../ui/Banner';
 import { Notice } from '../ui/Notice';
 import { Row, RowGroup } from '../ui/Row';
 import { Section } from '../ui/Section';
-import { Spinner } from '../ui/Spinner';
-import { Text } from '../ui/Text';
 import { LegCard } from './LegCard';
 
 interface Props {
@@ -26,14 +24,13 @@ export function FoundFlights({ query, found, onUpgrade }: Props) {
   const { t } = useTranslation('find');
   const tier = useTier();
   const unreachable = useIsUnreachable(found);
-  if (!found.data)
-    return unreachable ? <UnreachableNotice onRetry={() => void found.refetch()} /> : <Spinner />;
+  if (!found.data) return <Awaiting unreachable={unreachable} />;
 
   const { dayCutShort } = found.data;
   const legs = [...found.data.flights].sort((a, b) => a.firstSeen - b.firstSeen);
   return (
     <>
-      {unreachable && <OfflineBanner />}
+      <ConnectionBanner unreachable={unreachable} />
       {dayCutShort && tier === 'pro' && (
         <Banner icon={CalendarClock} tone="muted" message={t('cutShort.pro')} />
       )}
@@ -54,14 +51,7 @@ export function FoundFlights({ query, found, onUpgrade }: Props) {
           body={t(looksLikeFlightNumber(query) ? 'notFound.number' : 'notFound.other')}
         />
       ) : (
-        <Section
-          title={t('legs', { count: legs.length })}
-          accessory={
-            <Text variant="caption" tone="muted">
-              {t('timeZone')}
-            </Text>
-          }
-        >
+        <Section title={t('legs', { count: legs.length })} note={t('timeZone')}>
           {legs.map((flight) => (
             <LegCard key={flight.id} flight={flight} outdated={unreachable} />
           ))}

@@ -1,12 +1,11 @@
 import type { Flight } from '@oddtrack/shared';
 import { useNavigation } from '@react-navigation/native';
-import { format } from 'date-fns/format';
-import { fromUnixTime } from 'date-fns/fromUnixTime';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { useWording } from '../../hooks/useWording';
-import { identityLine } from '../../lib/flightNames';
+import { calendarDay } from '../../lib/clockTime';
+import { identityLine, typeOf } from '../../lib/flightNames';
 import { endOfLeg, startOfLeg } from '../../lib/legEnds';
 import { GUTTER } from '../../theme/metrics';
 import { themedStyles, useColors } from '../../theme/useTheme';
@@ -30,7 +29,7 @@ export function LegCard({ flight, outdated }: { flight: Flight; outdated: boolea
   const [name, ...details] = [
     [flightNumber, aircraft.operator].filter(Boolean).join(' · '),
     identityLine(flight),
-    aircraft.typeName ?? aircraft.typeCode,
+    typeOf(aircraft),
   ].filter(Boolean);
 
   return (
@@ -61,7 +60,7 @@ export function LegCard({ flight, outdated }: { flight: Flight; outdated: boolea
             {name}
           </Text>
           <Text variant="caption" tone="muted">
-            {format(fromUnixTime(firstSeen), 'EEE d MMM')}
+            {calendarDay(firstSeen)}
           </Text>
         </View>
         {details.length > 0 && (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { clockTime } from '../../lib/clockTime';
+import { airportCode } from '../../lib/flightNames';
 import type { LegEnd } from '../../lib/legEnds';
 import { Text } from '../ui/Text';
 
@@ -20,7 +21,7 @@ export function LegEndColumn({ end, side }: { end: LegEnd; side: 'left' | 'right
         numberOfLines={1}
         adjustsFontSizeToFit
       >
-        {airport ? (airport.iata ?? airport.icao) : NO_CODE}
+        {airport ? airportCode(airport) : NO_CODE}
       </Text>
       <Text variant="caption" tone="muted" style={[styles.place, aligned]}>
         {airport?.shortName ?? t('leg.noAirport', { context: moment })}

@@ -24,14 +24,7 @@ export function Evidence({ event, flight }: { event: FlightEvent; flight: Flight
   ];
 
   return (
-    <Section
-      title={t('evidence.title')}
-      accessory={
-        <Text variant="caption" tone="muted">
-          {wording.ruleName(event.ruleId)}
-        </Text>
-      }
-    >
+    <Section title={t('evidence.title')} note={wording.ruleName(event.ruleId)}>
       <RowGroup>
         {wording.evidence(event).map(({ label, needed, measured }) => (
           <FigureRow

@@ -21,7 +21,7 @@ export function FigureRow({ label, detail, value, valueColor, testID }: Props) {
           </Text>
         )}
       </View>
-      <Text variant="label" color={valueColor} style={styles.value}>
+      <Text variant="item" color={valueColor} style={styles.value}>
         {value}
       </Text>
     </View>
@@ -31,5 +31,5 @@ export function FigureRow({ label, detail, value, valueColor, testID }: Props) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 11 },
   words: { flex: 1 },
-  value: { maxWidth: '60%', fontSize: 15, textAlign: 'right' },
+  value: { maxWidth: '60%', textAlign: 'right' },
 });

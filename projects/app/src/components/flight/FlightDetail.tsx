@@ -19,10 +19,10 @@ interface Props {
   eventId?: string;
   /** The record was made from a card, and has no track yet. */
   isPreview?: boolean;
-  isUnreachable: boolean;
+  unreachable: boolean;
 }
 
-export function FlightDetail({ record, eventId, isPreview = false, isUnreachable }: Props) {
+export function FlightDetail({ record, eventId, isPreview = false, unreachable }: Props) {
   const styles = useStyles();
   const wording = useWording();
   const screen = useSafeAreaFrame();
@@ -30,8 +30,8 @@ export function FlightDetail({ record, eventId, isPreview = false, isUnreachable
   const stops = useSheetStops(screen.height, topBarBottom);
   const replay = useReplay(record, eventId);
   const { flight, sources } = record;
-  const topHeight = topBarBottom + (isUnreachable ? BANNER_ROOM : 0);
-  const awaited = isUnreachable ? 'unreachable' : 'loading';
+  const topHeight = topBarBottom + (unreachable ? BANNER_ROOM : 0);
+  const awaited = unreachable ? 'unreachable' : 'loading';
 
   return (
     <View testID="flight-detail" style={styles.screen}>
@@ -44,14 +44,14 @@ export function FlightDetail({ record, eventId, isPreview = false, isUnreachable
       )}
       <TopBar
         replay={replay}
-        isUnreachable={isUnreachable}
+        unreachable={unreachable}
         composeShareText={() => shareText({ flight, event: replay.event, sources }, wording)}
       />
       <FlightSheet
         replay={replay}
         sources={sources}
         trackStatus={isPreview ? awaited : 'loaded'}
-        live={flight.status === 'airborne' && !isUnreachable}
+        live={flight.status === 'airborne' && !unreachable}
         screen={screen}
         stops={stops}
       />

@@ -5,11 +5,10 @@ import Link2Off from 'lucide-react-native/icons/link-2-off';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import type { LinkRefusal } from '../../lib/linkRefusal';
-import { UnreachableNotice } from '../connection/UnreachableNotice';
+import { Awaiting } from '../connection/Awaiting';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
-import { Spinner } from '../ui/Spinner';
 
 const ICONS = { pro: Lock, expired: CalendarX, withdrawn: CircleOff, unknown: Link2Off };
 
@@ -17,15 +16,13 @@ interface Props {
   refusal: LinkRefusal | null;
   /** A flight that can be shown although its event cannot. */
   openableFlightId?: string;
-  isUnreachable: boolean;
-  onRetry: () => void;
+  unreachable: boolean;
 }
 
 /** Stands in for Flight detail while there is nothing to show, and says why. */
-export function NoFlight({ refusal, openableFlightId: flightId, isUnreachable, onRetry }: Props) {
+export function NoFlight({ refusal, openableFlightId: flightId, unreachable }: Props) {
   const { t } = useTranslation('flight');
   const navigation = useNavigation();
-  const waiting = isUnreachable ? <UnreachableNotice onRetry={onRetry} /> : <Spinner />;
 
   return (
     <Screen kind="pushed" title={t('title')}>
@@ -52,7 +49,7 @@ export function NoFlight({ refusal, openableFlightId: flightId, isUnreachable, o
           />
         </Notice>
       ) : (
-        waiting
+        <Awaiting unreachable={unreachable} />
       )}
     </Screen>
   );

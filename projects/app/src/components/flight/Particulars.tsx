@@ -3,6 +3,7 @@ import { countryName } from '@oddtrack/shared/reference/countries';
 import { openBrowserAsync } from 'expo-web-browser';
 import { useTranslation } from 'react-i18next';
 import { useWording } from '../../hooks/useWording';
+import { typeOf } from '../../lib/flightNames';
 import { wholeStretch } from '../../lib/replay/stretch';
 import { sourceName } from '../../lib/sourceCredit';
 import { Row, RowGroup } from '../ui/Row';
@@ -12,7 +13,7 @@ import { FigureRow } from './FigureRow';
 export function AircraftParticulars({ flight: { aircraft, flightNumber, callsign } }: { flight: Flight }) {
   const { t } = useTranslation('flight');
   const rows = [
-    ['type', aircraft.typeName ?? aircraft.typeCode],
+    ['type', typeOf(aircraft)],
     ['operator', aircraft.operator],
     ['flightNumber', flightNumber],
     ['callsign', callsign],

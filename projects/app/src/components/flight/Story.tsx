@@ -1,9 +1,7 @@
-import { format } from 'date-fns/format';
-import { fromUnixTime } from 'date-fns/fromUnixTime';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Replay } from '../../hooks/useReplay';
-import { clockTime } from '../../lib/clockTime';
+import { calendarDay, clockTime } from '../../lib/clockTime';
 import type { Chapter } from '../../lib/replay/chapters';
 import { tint } from '../../theme/colors';
 import { RADIUS } from '../../theme/metrics';
@@ -19,17 +17,10 @@ export function Story({ replay, onJump }: { replay: Replay; onJump: (chapter: Ch
   const styles = useStyles();
   const colors = useColors();
   const { flight, chapters } = replay;
-  const day = format(fromUnixTime(flight.firstSeen), 'EEE d MMM');
+  const day = calendarDay(flight.firstSeen);
 
   return (
-    <Section
-      title={t('story.title')}
-      accessory={
-        <Text variant="caption" tone="muted">
-          {t('story.day', { day })}
-        </Text>
-      }
-    >
+    <Section title={t('story.title')} note={t('story.day', { day })}>
       <View>
         {chapters.map((chapter, index) => {
           const { id, kind, title, timeS, event } = chapter;
@@ -45,7 +36,7 @@ export function Story({ replay, onJump }: { replay: Replay; onJump: (chapter: Ch
                 <View style={[styles.strand, index < chapters.length - 1 && styles.drawn]} />
               </View>
               <View style={styles.words}>
-                <Text variant="label" style={styles.title}>
+                <Text variant="item" style={styles.title}>
                   {title}
                 </Text>
                 {event?.state === 'provisional' && (
@@ -80,5 +71,5 @@ const useStyles = themedStyles((colors) => ({
     rowGap: 2,
     paddingVertical: 6,
   },
-  title: { fontSize: 15, flexShrink: 1 },
+  title: { flexShrink: 1 },
 }));

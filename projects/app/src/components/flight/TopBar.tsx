@@ -7,7 +7,7 @@ import { useServices } from '../../context/ServicesContext';
 import type { Replay } from '../../hooks/useReplay';
 import { GUTTER, MIN_TARGET, RADIUS } from '../../theme/metrics';
 import { themedStyles } from '../../theme/useTheme';
-import { OfflineBanner } from '../connection/OfflineBanner';
+import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { Banner } from '../ui/Banner';
 import { IconButton } from '../ui/IconButton';
 import { BackButton } from '../ui/Screen';
@@ -18,11 +18,11 @@ export const TOP_BAR_HEIGHT = GUTTER + MIN_TARGET;
 
 interface Props {
   replay: Replay;
-  isUnreachable: boolean;
+  unreachable: boolean;
   composeShareText: () => string;
 }
 
-export function TopBar({ replay, isUnreachable, composeShareText }: Props) {
+export function TopBar({ replay, unreachable, composeShareText }: Props) {
   const { t } = useTranslation('flight');
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -48,9 +48,9 @@ export function TopBar({ replay, isUnreachable, composeShareText }: Props) {
         )}
         <IconButton icon={Share} label={t('share.action')} onPress={() => sharing.mutate()} />
       </View>
-      {isUnreachable && (
+      {unreachable && (
         <View style={styles.backing}>
-          <OfflineBanner paused={replay.flight.status === 'airborne'} />
+          <ConnectionBanner unreachable live={replay.flight.status === 'airborne'} />
         </View>
       )}
       {sharing.isError && (

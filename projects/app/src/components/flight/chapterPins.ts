@@ -1,5 +1,6 @@
 import { distanceKm } from '@oddtrack/shared';
 import type { Replay } from '../../hooks/useReplay';
+import { airportCode } from '../../lib/flightNames';
 import type { Chapter } from '../../lib/replay/chapters';
 import type { Palette } from '../../theme/colors';
 import type { MapPin } from '../map/scene';
@@ -20,7 +21,7 @@ export function chapterPins({ flight, chapters, event, scope, jumpTo }: Replay, 
     if (!airport) return chapter.event?.routineReason ? dot : { ...dot, icon };
     // A flight that came back names its airport once.
     const isNamedAtLanding = kind === 'departed' && airport.icao === flight.destination?.icao;
-    return isNamedAtLanding ? dot : { ...dot, code: airport.iata ?? airport.icao };
+    return isNamedAtLanding ? dot : { ...dot, code: airportCode(airport) };
   }
 
   // A flight that is still going has no ending to pin.

@@ -32,7 +32,7 @@ export const ContactRow = memo(function ContactRow({ contact }: { contact: Conta
       </View>
       <View style={styles.words}>
         <View style={styles.line}>
-          <Text testID="contact-name" variant="label" style={styles.name}>
+          <Text testID="contact-name" variant="item">
             {name}
           </Text>
           {contact.emergency && <Badge tone="danger" label={t('squawk', { code: contact.squawk })} />}
@@ -55,7 +55,7 @@ export const ContactRow = memo(function ContactRow({ contact }: { contact: Conta
         </View>
       </View>
       <View style={styles.where}>
-        <Text testID="contact-distance" variant="label" style={styles.name}>
+        <Text testID="contact-distance" variant="item">
           {wording.range(contact.distanceKm)}
         </Text>
         <Text variant="caption" tone="muted">
@@ -80,7 +80,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
   words: { flex: 1, gap: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
-  name: { fontSize: 15 },
   altitude: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   where: { alignItems: 'flex-end', gap: 1 },
 });

@@ -1,13 +1,9 @@
 import type { LatLon } from '@oddtrack/shared';
-import { StyleSheet } from 'react-native';
 import { useIsUnreachable } from '../../hooks/queries/useIsUnreachable';
 import { useRadar } from '../../hooks/queries/useRadar';
-import { GUTTER } from '../../theme/metrics';
-import { OfflineBanner } from '../connection/OfflineBanner';
-import { StaleBanner } from '../connection/StaleBanner';
-import { UnreachableNotice } from '../connection/UnreachableNotice';
+import { Awaiting } from '../connection/Awaiting';
+import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { SourceCredits } from '../flight/SourceCredits';
-import { Spinner } from '../ui/Spinner';
 import { ContactList } from './ContactList';
 import { ScopeView } from './ScopeView';
 
@@ -24,17 +20,12 @@ interface Props {
 export function LiveRadar({ centre, view, ...range }: Props) {
   const { query, contacts } = useRadar(centre);
   const unreachable = useIsUnreachable(query);
-  if (!query.data)
-    return unreachable ? <UnreachableNotice onRetry={() => void query.refetch()} /> : <Spinner />;
+  if (!query.data) return <Awaiting unreachable={unreachable} />;
 
   const credits = <SourceCredits sources={query.data.sources} />;
   return (
     <>
-      {unreachable ? (
-        <OfflineBanner paused style={styles.banner} />
-      ) : (
-        <StaleBanner freshness={query.data.freshness} style={styles.banner} />
-      )}
+      <ConnectionBanner pinned live unreachable={unreachable} freshness={query.data.freshness} />
       {view === 'scope' ? (
         <ScopeView centre={centre} contacts={contacts} footer={credits} {...range} />
       ) : (
@@ -43,5 +34,3 @@ export function LiveRadar({ centre, view, ...range }: Props) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ banner: { marginHorizontal: GUTTER, marginBottom: 10 } });

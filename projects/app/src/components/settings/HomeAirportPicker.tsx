@@ -9,7 +9,6 @@ export function HomeAirportPicker({ onPicked, onClose }: { onPicked?: () => void
 
   function pick(homeAirport: SavedAirport) {
     dispatch(settingsChanged({ homeAirport }));
-    onClose();
     onPicked?.();
   }
 

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { tint, type Tone } from '../../theme/colors';
-import { RADIUS } from '../../theme/metrics';
+import { GUTTER, RADIUS } from '../../theme/metrics';
 import { useColors } from '../../theme/useTheme';
 import { Text } from './Text';
 
@@ -9,17 +9,18 @@ interface Props {
   icon: LucideIcon;
   message: string;
   tone?: Tone;
-  style?: StyleProp<ViewStyle>;
+  /** It stands between a screen's header and its list, and brings its own margins. */
+  pinned?: boolean;
 }
 
-export function Banner({ icon: Icon, message, tone = 'warning', style }: Props) {
+export function Banner({ icon: Icon, message, tone = 'warning', pinned = false }: Props) {
   const color = useColors()[tone];
   return (
     <View
       accessible
       role="alert"
       aria-live="polite"
-      style={[styles.banner, { backgroundColor: tint(color) }, style]}
+      style={[styles.banner, { backgroundColor: tint(color) }, pinned && styles.pinned]}
     >
       <Icon size={16} color={color} />
       <Text variant="label" tone={tone} style={styles.message}>
@@ -38,5 +39,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: RADIUS.field,
   },
+  pinned: { marginHorizontal: GUTTER, marginBottom: 8 },
   message: { flex: 1, fontSize: 13 },
 });

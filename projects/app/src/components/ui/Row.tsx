@@ -22,9 +22,7 @@ export function Row({ title, detail, icon: Icon, trailing, onPress, ...props }: 
     <>
       {Icon && <Icon size={20} color={colors.muted} />}
       <View style={styles.words}>
-        <Text variant="label" style={styles.title}>
-          {title}
-        </Text>
+        <Text variant="item">{title}</Text>
         {detail ? (
           <Text variant="caption" tone="muted">
             {detail}
@@ -57,7 +55,6 @@ export function RowGroup({ children }: { children: ReactNode }) {
 const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 56, paddingVertical: 10 },
   words: { flex: 1, gap: 1 },
-  title: { fontSize: 15 },
   group: { paddingVertical: 0 },
   divided: { borderTopWidth: 1, borderTopColor: colors.border },
 }));

@@ -4,18 +4,25 @@ import { Text } from './Text';
 
 interface Props {
   title: string;
-  /** Sits beside the title: a badge or a short summary. */
+  /** A few words beside the title. */
+  note?: string;
+  /** A badge beside the title. */
   accessory?: ReactNode;
   children: ReactNode;
 }
 
-export function Section({ title, accessory, children }: Props) {
+export function Section({ title, note, accessory, children }: Props) {
   return (
     <View style={styles.section}>
       <View style={styles.header}>
         <Text role="heading" variant="headline">
           {title}
         </Text>
+        {note !== undefined && (
+          <Text variant="caption" tone="muted">
+            {note}
+          </Text>
+        )}
         {accessory}
       </View>
       {children}

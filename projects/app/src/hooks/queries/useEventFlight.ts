@@ -2,7 +2,7 @@ import { flightIdOf, parseRecordId, TICK_S, WINDOW_S } from '@oddtrack/shared';
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { refusalOf, type LinkRefusal } from '../../lib/linkRefusal';
-import { useFromClock } from '../useNowS';
+import { useFromClock } from '../useFromClock';
 import { recallTappedEvent } from './tappedEvent';
 import { useApiQuery } from './useApiQuery';
 import { useFlight, type FlightRecord } from './useFlight';
@@ -44,7 +44,6 @@ export function useEventFlight(eventId: string) {
     refusal,
     /** Set once the flight itself can be shown, whatever became of the event. */
     openableFlightId: flight.record?.flight.id,
-    isUnreachable: flight.isUnreachable || isAskingInVain,
-    retry: isMissing ? () => void asked.refetch() : flight.retry,
+    unreachable: flight.unreachable || isAskingInVain,
   };
 }

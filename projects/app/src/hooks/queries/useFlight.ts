@@ -44,7 +44,6 @@ export function useFlight(flightId: string | null) {
     record: fresh ?? saved,
     isFromServer: fresh !== undefined,
     refusal,
-    isUnreachable: useIsUnreachable(query) && !refusal,
-    retry: () => void query.refetch(),
+    unreachable: useIsUnreachable(query) && !refusal,
   };
 }

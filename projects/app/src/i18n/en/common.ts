@@ -6,6 +6,7 @@ export const common = {
   clearText: 'Clear text',
   loading: 'Loading',
   retry: 'Try again',
+  seeMonth: 'See 30 days with Pro',
   badge: { live: 'Live', pro: 'Pro', routine: 'Routine', provisional: 'Not yet confirmed' },
   ago: {
     now: 'just now',

@@ -13,7 +13,6 @@ export const feed = {
   end: {
     free: 'That’s everything from the last 48 hours.',
     pro: 'That’s everything from the last 30 days.',
-    upgrade: 'See 30 days with Pro',
   },
   highlights: { intro: 'The most unusual stories of the last 24 hours, ranked by fixed rules.' },
   happening: {

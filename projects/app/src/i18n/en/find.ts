@@ -12,7 +12,6 @@ export const find = {
     earlierMonth: 'Previous month',
     laterMonth: 'Next month',
   },
-  upgrade: 'See 30 days with Pro',
   guide: {
     title: 'What you can type',
     number: { name: 'Flight number', example: 'BA123' },

@@ -12,10 +12,3 @@ export function useFromClock<T extends string | number | boolean>(derive: (nowS:
   const { nowS } = useServices();
   return useSyncExternalStore(everyTick, () => derive(nowS()));
 }
-
-const STEP_S = 30;
-
-/** The time, in steps fine enough for text that counts minutes. */
-export function useNowS(): number {
-  return useFromClock((nowS) => Math.ceil(nowS / STEP_S) * STEP_S);
-}
