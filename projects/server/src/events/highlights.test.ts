@@ -1,9 +1,8 @@
-import { DAY_S, eventFilterSchema, HOUR_S, MINUTE_S } from '@oddtrack/shared';
+import { DAY_S, eventFilterSchema, HOUR_S, MINUTE_S, selectionOf } from '@oddtrack/shared';
 import { describe, expect, it } from 'vitest';
 import { idsOf, newCluster, newEvent, newFlight, NOW } from '../test-utils/records';
 import { digestEntryOf } from './digestEntry';
 import { pickHighlights, rankEvents } from './highlights';
-import { selectionOf } from './selection';
 
 function highlightsOf(events, { filter = {}, historyDays = 30 } = {}) {
   const ranking = rankEvents(

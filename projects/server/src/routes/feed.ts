@@ -1,8 +1,7 @@
-import { FEED_PAGE_SIZE, type FlightEvent } from '@oddtrack/shared';
+import { FEED_PAGE_SIZE, selectionOf, type FlightEvent } from '@oddtrack/shared';
 import { requireNearWindow, windowStartOf } from '../events/access';
 import { formatCursor, parseCursor } from '../events/cursor';
 import type { EventList } from '../events/digestEntry';
-import { selectionOf } from '../events/selection';
 import { freshnessOf } from '../lib/freshness';
 import type { DigestQuery } from '../store/digestPage';
 import type { EventReader } from '../store/eventReader';

@@ -1,6 +1,5 @@
-import { FEED_PAGE_SIZE, MINUTE_S } from '@oddtrack/shared';
+import { FEED_PAGE_SIZE, MINUTE_S, selectionOf } from '@oddtrack/shared';
 import { windowStartOf } from '../events/access';
-import { selectionOf } from '../events/selection';
 import { ApiError } from '../lib/apiError';
 import { route, type RouteFactory } from './route';
 

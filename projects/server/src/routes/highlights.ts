@@ -1,7 +1,7 @@
-import { TICK_S } from '@oddtrack/shared';
+import { selectionOf, TICK_S } from '@oddtrack/shared';
 import { AIRPORT_LOG_SPAN_S } from '../events/airportLog';
 import { pickHighlights, rankEvents } from '../events/highlights';
-import { EVERY_EVENT, selectionOf } from '../events/selection';
+import { EVERY_EVENT } from '../events/selection';
 import { createBriefCache } from '../lib/briefCache';
 import { route, type RouteFactory } from './route';
 

@@ -16,6 +16,10 @@ export const MAX_FIND_QUERY_LENGTH = 24;
 
 /** Sent with every request. A Pro install adds its token as `Authorization: Bearer`. */
 export const INSTALL_HEADERS = { id: 'x-install-id', secret: 'x-install-secret' } as const;
+export const installSchema = z.object({
+  id: z.uuid().toLowerCase(),
+  secret: z.hex().length(64).toLowerCase(),
+});
 
 /**
  * Fields of the request that `path` names go in the path; the rest go in the query of a GET, or else in the body.

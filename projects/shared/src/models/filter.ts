@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { AIRCRAFT_CATEGORIES } from './aircraft';
-import { CONTINENTS, countryCode, latitude, longitude } from './primitives';
-import { RULE_IDS } from './rules';
+import { distanceKm, KM_PER_DEG } from '../lib/geo';
+import { AIRCRAFT_CATEGORIES, type AircraftCategory } from './aircraft';
+import { CONTINENTS, countryCode, latitude, longitude, type Continent } from './primitives';
+import { RULE_IDS, type RuleId } from './rules';
 
 export const FILTER_RADII_KM = [50, 100, 250] as const;
 const MAX_COUNTRIES = 260;
@@ -30,3 +31,27 @@ export const eventFilterSchema = z.object({
   includeRoutine: z.boolean().default(false),
 });
 export type EventFilter = z.infer<typeof eventFilterSchema>;
+
+interface FilteredTraits {
+  ruleId: RuleId;
+  categories: AircraftCategory[];
+  continent: Continent;
+  countryCode: string | null;
+}
+
+/** What a filter lets through, on the server and among the cards saved on a phone. */
+export function selectionOf({ ruleIds, categories, area }: EventFilter) {
+  const countries = new Set<string | null>(area.kind === 'countries' ? area.countries : []);
+  return {
+    acceptsTraits: (traits: FilteredTraits) =>
+      (ruleIds.length === 0 || ruleIds.includes(traits.ruleId)) &&
+      (categories.length === 0 || traits.categories.some((category) => categories.includes(category))) &&
+      (area.kind !== 'continents' || area.continents.includes(traits.continent)) &&
+      (area.kind !== 'countries' || countries.has(traits.countryCode)),
+    acceptsPlace: (lat: number, lon: number) =>
+      area.kind !== 'circle' ||
+      // The latitude alone rules out most of the world, without trigonometry.
+      (Math.abs(lat - area.lat) * KM_PER_DEG <= area.radiusKm &&
+        distanceKm(area, { lat, lon }) <= area.radiusKm),
+  };
+}
