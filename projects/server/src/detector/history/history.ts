@@ -62,10 +62,19 @@ export class History {
     const entries = this.all(key);
     const known = entries.find((entry) => entry.t === toMinute(t));
     if (known && (value === '' || value === known.value)) return;
-    if (known) known.value = value;
-    else if (entries.filter((entry) => entry.t > t).length >= keep) return;
-    else entries.push({ t: toMinute(t), value });
-    this.logs.set(key, pack(this.nowS, entries.sort((a, b) => b.t - a.t).slice(0, keep)));
+    this.insert(
+      key,
+      entries.filter((entry) => entry !== known),
+      { t: toMinute(t), value },
+      keep,
+    );
+  }
+
+  /** The same for a key under which several legs can begin in one minute, each with a value of its own. */
+  tally(key: string, t: number, value: string, keep: number): void {
+    const entries = this.all(key);
+    if (entries.some((entry) => entry.t === toMinute(t) && entry.value === value)) return;
+    this.insert(key, entries, { t: toMinute(t), value }, keep);
   }
 
   save(belongs: (key: string, changedAt: number) => boolean): SavedLogs {
@@ -78,5 +87,10 @@ export class History {
 
   restore(saved: SavedLogs): void {
     for (const [key, log] of saved) this.logs.set(key, log);
+  }
+
+  private insert(key: string, others: Entry[], entry: Entry, keep: number): void {
+    if (others.filter(({ t }) => t >= entry.t).length >= keep) return;
+    this.logs.set(key, pack(this.nowS, [...others, entry].sort((a, b) => b.t - a.t).slice(0, keep)));
   }
 }

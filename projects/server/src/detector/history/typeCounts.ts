@@ -10,8 +10,8 @@ const KEPT_LEGS = THRESHOLDS.rare_type.fewerThanLegs + 1;
 const typeKey = (typeCode: string) => `type ${typeCode}`;
 
 /** Each counted day hands on the moment when counting began, which so outlives its own entry. */
-export function countLeg(history: History, typeCode: string, firstSeen: number): void {
-  history.record(typeKey(typeCode), firstSeen, '', KEPT_LEGS);
+export function countLeg(history: History, typeCode: string, icao24: string, firstSeen: number): void {
+  history.tally(typeKey(typeCode), firstSeen, icao24, KEPT_LEGS);
   const beganAt = history.all(DAYS_KEY)[0]?.value ?? String(firstSeen);
   history.record(DAYS_KEY, firstSeen - (firstSeen % DAY_S), beganAt, HISTORY_S / DAY_S);
 }

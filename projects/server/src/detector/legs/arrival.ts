@@ -12,7 +12,8 @@ const OFF_AIRPORT_S = MINUTE_S;
 const SILENCE_ON_FINAL_S = 5 * MINUTE_S;
 const SILENCE_ON_GROUND_S = 2 * MINUTE_S;
 
-const UNSEEN_APPROACH_KM = 60;
+/** A flight lost on its way down lands within this distance. */
+export const UNSEEN_APPROACH_KM = 60;
 
 /** Low, slow, descending and close. A glide path is at 1,700 ft this far out. */
 const FINAL_HEIGHT_FT = 2_000;

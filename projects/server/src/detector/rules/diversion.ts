@@ -8,9 +8,6 @@ import { expectedDestination } from '../history/routes';
 import { airportOf } from '../legs/leg';
 import { wholeLeg, type Rule } from './rule';
 
-/** A flight number that ends at the same other airport this many times running has been given a new route. */
-const NEW_ROUTE_LEGS = 2;
-
 export const diversion: Rule = {
   id: 'diversion',
   onLanding(_state, landing, ledger) {
@@ -19,7 +16,6 @@ export const diversion: Rule = {
     const expected = expectedDestination(ledger.history, ledger.leg);
     if (!origin || !landed || !expected) return;
     if (distanceKm(landed, origin) <= THRESHOLDS.return_to_origin.maxDistanceKm) return;
-    if (expected.endings.slice(0, NEW_ROUTE_LEGS).every((icao) => icao === landed.icao)) return;
 
     const awayKm = distanceKm(landed, expected.airport);
     if (awayKm <= THRESHOLDS.diversion.minDistanceKm) return;
@@ -32,7 +28,7 @@ export const diversion: Rule = {
         landed: airportLabel(landed),
         distanceKm: Math.ceil(awayKm),
         usualLegs: expected.usualLegs,
-        knownLegs: expected.endings.length,
+        knownLegs: expected.knownLegs,
       },
     });
   },

@@ -25,4 +25,16 @@ describe('rare type', () => {
     expect(rareOn(9, 10, 11, 12, 13, 35)).toEqual([]);
     expect(rareOn(4, 10, 11, 12, 13, 35)).toHaveLength(1);
   });
+
+  it('counts each aircraft of a formation', () => {
+    const formation = [0, 1, 2, 3, 4].map((index) =>
+      cruising({ icao24: `50800${index}`, typeCode: 'A124', t: START_S + 20 * DAY_S }).fly(90),
+    );
+    expect(confirmedOf('rare_type', ...everyDay(35), ...formation, antonovOn(35))).toEqual([]);
+  });
+
+  it('never calls a Boeing 737-800 rare, however few were heard', () => {
+    const boeing = cruising({ icao24: '4ca001', typeCode: 'B738', t: START_S + 35 * DAY_S }).fly(90);
+    expect(confirmedOf('rare_type', ...everyDay(35), boeing)).toEqual([]);
+  });
 });
