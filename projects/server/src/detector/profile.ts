@@ -34,7 +34,11 @@ const LIGHT_EMITTERS = ['A1', 'B4'];
 const AIRLINER_SIZED_EMITTERS = ['A3', 'A4', 'A5'];
 const HEAVIER_EMITTERS = ['A2', ...AIRLINER_SIZED_EMITTERS, 'A6'];
 
-export function isVehicleOrBeacon({ emitter, typeCode }: Report): boolean {
+/** Radar stations test themselves against a fixed transponder with this code. Interceptors use it too, at speed. */
+const TEST_BEACON = { squawk: '7777', maxKt: 60 };
+
+export function isVehicleOrBeacon({ emitter, typeCode, squawk, gsKt }: Report): boolean {
+  if (squawk === TEST_BEACON.squawk && (gsKt ?? 0) < TEST_BEACON.maxKt) return true;
   return emitter?.[0] === 'C' || typeCode === 'TWR' || typeCode === 'GND';
 }
 

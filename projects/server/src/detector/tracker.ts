@@ -90,8 +90,8 @@ export class Tracker {
       target.profile = profileOf({ ...target.profile, callsign: null });
     target.leg = startLeg(target.profile, fix);
     const live = this.keeper.open(target.leg, report.heardAt);
-    const neverLanded =
-      !stood && !target.profile.isLight && fix.t - (presumedLandedAt ?? 0) < MIN_TURNAROUND_S;
+    const unheardS = fix.t - (presumedLandedAt ?? lost?.lastSeen ?? 0);
+    const neverLanded = !stood && !target.profile.isLight && unheardS < MIN_TURNAROUND_S;
     if (!neverLanded) beginDeparture(target.leg, live, fix, stood);
     target.stood = target.presumedLandedAt = null;
   }

@@ -108,4 +108,16 @@ describe('the routine test', () => {
     );
     expect(reasonsOf('low_cruise', ...cruises)).toEqual([null, null, null, 'usual_for_callsign']);
   });
+
+  it('takes an unknown aircraft in tight, sparsely heard circles for a light one', () => {
+    const { reports } = cruising({ typeCode: null, callsign: null, altFt: 5_000, gsKt: 60 }).fly(600, {
+      turnDeg: 2_400,
+    });
+    expect(
+      reasonsOf(
+        'hold',
+        reports.filter(({ t }) => t % 30 === 0),
+      ),
+    ).toEqual(['light_aircraft']);
+  });
 });

@@ -31,7 +31,7 @@ export function followClimbOut(leg: Leg, live: LiveTrack, sample: Sample): boole
   if (!climbOut || sample.altFt === null) return false;
   const ageS = sample.t - leg.firstSeen;
   if (climbOut.airportIcao === null && sample.reliable && ageS <= FIRST_SIGHT_S) {
-    const lineUp = findLineUp(sample, 'out', leg.profile.isJet);
+    const lineUp = findLineUp(sample, 'out', leg.profile);
     if (lineUp && lineUp.thresholdKm <= MAX_CLIMB_OUT_KM) climbOut.airportIcao = lineUp.airport.icao;
   }
 

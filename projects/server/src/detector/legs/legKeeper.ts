@@ -9,7 +9,7 @@ import type { Profile } from '../profile';
 import type { Report } from '../report';
 import { runOnConfirmed, runOnFix, runOnLanding, runOnSample, startRuleStates } from '../rules/run';
 import type { Fix } from '../track/fix';
-import { findLineUp } from '../track/lineUp';
+import { findLineUp, findThresholdAhead } from '../track/lineUp';
 import { nextSample } from '../track/resampler';
 import { blankSample, type Sample } from '../track/sample';
 import type { DetectorOptions } from '../types';
@@ -17,6 +17,9 @@ import { followFinal, followTouchdown } from './arrival';
 import { followClimbOut } from './departure';
 import { startLiveTrack, type Landing, type Leg, type LiveTrack } from './leg';
 import { vanishingOf } from './resume';
+
+/** The peak speed rises by no more than this with each sample, so that one scattered position cannot set it. */
+const PEAK_STEP_KT = 10;
 
 /** Takes a leg through its life: feeds its fixes to the resampler and the rules, and ends it. */
 export class LegKeeper {
@@ -102,19 +105,26 @@ export class LegKeeper {
     if (sample.reliable) measure(leg, sample, ledger);
     else live.unreliableAt = sample.t;
 
-    sample.approach =
-      sample.reliable && (sample.climbFt ?? 0) <= 0 ? findLineUp(sample, 'in', leg.profile.isJet) : null;
+    sample.approach = approachOf(sample, leg.profile);
     if (followClimbOut(leg, live, sample)) this.announce(leg, ledger.nowS);
     followFinal(leg, live, sample);
     if (leg.profile.isAirframe) runOnSample(live.ruleStates, sample, ledger);
   }
 }
 
+function approachOf(sample: Sample, profile: Profile): Sample['approach'] {
+  if (!sample.reliable || (sample.climbFt ?? 0) > 0) return null;
+  return findLineUp(sample, 'in', profile) ?? findThresholdAhead(sample);
+}
+
 function measure(leg: Leg, sample: Sample, ledger: Ledger): void {
   leg.farthestKm = Math.max(leg.farthestKm, Math.round(distanceKm(leg.start, sample)));
   const beforeKt = leg.peakKt ?? 0;
-  if (!sample.speedProven || sample.gsKt === null || sample.gsKt <= beforeKt) return;
-  leg.peakKt = sample.gsKt;
-  if (leg.profile.isLight === null && beforeKt < LIGHT_AIRCRAFT_KT && sample.gsKt >= LIGHT_AIRCRAFT_KT)
+  const { gsKt } = sample;
+  if (gsKt === null || gsKt <= beforeKt) return;
+  // Positions never prove the speed of tight circles, so a low first one is taken at its word.
+  if (!sample.speedProven && (leg.peakKt !== null || gsKt >= LIGHT_AIRCRAFT_KT)) return;
+  leg.peakKt = Math.min(gsKt, (leg.peakKt ?? gsKt) + PEAK_STEP_KT);
+  if (leg.profile.isLight === null && beforeKt < LIGHT_AIRCRAFT_KT && leg.peakKt >= LIGHT_AIRCRAFT_KT)
     ledger.review();
 }

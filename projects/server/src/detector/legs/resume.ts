@@ -44,8 +44,8 @@ export function resumableUntil({ lastSeen, lastAltFt, profile, vanished }: Leg):
 function isClimbingOut(leg: Leg, fix: Fix): boolean {
   return (
     (fix.vsFpm ?? 1) > 0 &&
-    findLineUp(fix, 'out', leg.profile.isJet) !== null &&
-    !findLineUp(fix, 'in', leg.profile.isJet)
+    findLineUp(fix, 'out', leg.profile) !== null &&
+    !findLineUp(fix, 'in', leg.profile)
   );
 }
 

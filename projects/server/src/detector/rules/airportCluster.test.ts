@@ -59,4 +59,15 @@ describe('airport cluster', () => {
       { airportIcao: 'EGLL', state: 'confirmed' },
     ]);
   });
+
+  it('waits for no landing when the holds are right over one airport', () => {
+    const holds = [0, 1, 2].map((index) =>
+      cruising({ ...nth(index, index), lat: 51.49, lon: -0.45, altFt: 9_000, gsKt: 220 })
+        .fly(30)
+        .racetrack(8),
+    );
+    const [{ confirmedAt, airportIcao }] = confirmedOf('airport_cluster', ...holds);
+    expect(airportIcao).toBe('EGLL');
+    expect(confirmedAt).toBeLessThan(holds[0].now.t);
+  });
 });

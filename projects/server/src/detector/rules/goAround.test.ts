@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { travel } from '@oddtrack/shared';
 import { confirmedOf, statesOf } from '../test-utils/detect';
 import { departing, descendingTo, goingAround, onFinal, type Pilot } from '../test-utils/pilot';
 
@@ -99,6 +100,32 @@ describe('go-around', () => {
       expect(confirmedOf('go_around', goingAround('EGLL', setup))).toEqual([]);
     },
   );
+
+  it('finds a brisk one that levels off, from reports 30 s apart without a rate', () => {
+    const pilot = descendingTo('EGLL', 500);
+    const { reports } = pilot
+      .fly(30, { toFt: pilot.now.altFt + 1_400 })
+      .fly(120, { toFt: pilot.now.altFt + 400 });
+    const sparse = reports.filter(({ t }) => t % 30 === 0).map((report) => ({ ...report, vsFpm: null }));
+    expect(confirmedOf('go_around', sparse)).toHaveLength(1);
+  });
+
+  it.each([
+    [600, [{ airportIcao: 'EGCC', facts: { runway: null } }]],
+    [1_300, []],
+  ])("off the runway's line, down to %d ft", (heightFt, events) => {
+    const threshold = onFinal('EGCC', 0, 0).now;
+    const start = { ...travel(threshold, 140, 11), trackDeg: 320 };
+    const pilot = onFinal('EGCC', 0, heightFt + 1_500, start).fly(120, { toFt: threshold.altFt + heightFt });
+    expect(confirmedOf('go_around', climbing(pilot))).toMatchObject(events);
+  });
+
+  it('places no jet airliner at a small airfield', () => {
+    expect(confirmedOf('go_around', goingAround('KSPK', { typeCode: 'C56X' }))).toMatchObject([
+      { airportIcao: 'KSPK' },
+    ]);
+    expect(confirmedOf('go_around', goingAround('KSPK'))).not.toMatchObject([{ airportIcao: 'KSPK' }]);
+  });
 });
 
 describe('repeated approaches', () => {

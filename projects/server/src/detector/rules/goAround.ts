@@ -47,12 +47,14 @@ interface Approach {
 function lowOnFinal(sample: Sample, altFt: number, before: Low | null): Low | null {
   const { approach } = sample;
   if (!approach || approach.heightFt >= maxHeightFt || approach.thresholdKm > maxThresholdKm) return null;
-  const { airport, runway } = approach;
+  const { airport, runway, asideKm } = approach;
+  // An aircraft that turns away is not approaching whatever then lies ahead.
+  if (before && asideKm === null) return null;
   return {
     beganAt: before?.airportIcao === airport.icao ? before.beganAt : sample.t,
     airportIcao: airport.icao,
     threshold: { lat: runway.lat, lon: runway.lon },
-    runway: approach.asideKm <= ON_CENTRE_LINE_KM ? runway.ident : null,
+    runway: asideKm !== null && asideKm <= ON_CENTRE_LINE_KM ? runway.ident : null,
     lowestHeightFt: approach.heightFt,
     thresholdKm: approach.thresholdKm,
     pin: pinOf(sample),

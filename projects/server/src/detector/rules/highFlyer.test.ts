@@ -41,4 +41,12 @@ describe('high flyer', () => {
       ),
     ).toEqual([]);
   });
+
+  it.each([
+    ['an airliner above any ceiling', { altFt: 101_300 }],
+    ['a jet at approach speed', { altFt: 60_900, gsKt: 130 }],
+    ["a radar's test beacon", { altFt: 55_900, gsKt: 5, typeCode: null, callsign: null, squawk: '7777' }],
+  ])('refuses, from first sight, %s', (_name, setup) => {
+    expect(statesOf('high_flyer', cruising(setup).fly(300))).toEqual([]);
+  });
 });

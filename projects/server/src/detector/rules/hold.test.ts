@@ -76,4 +76,9 @@ describe('hold', () => {
       new Set(published.filter(({ ruleId }) => ruleId === 'hold').map(({ place }) => place.name)),
     ).toEqual(new Set(['Heathrow']));
   });
+
+  it("gives a flying school's circles to no distant airport", () => {
+    const pilot = arriving({ lat: 40.5, lon: -104, icao24: 'a06b00', typeCode: 'P28A', callsign: 'CXK12' });
+    expect(confirmedOf('hold', pilot.racetrack(6))).toMatchObject([{ airportIcao: null }]);
+  });
 });

@@ -10,14 +10,14 @@ import type { Profile } from '../profile';
 const HOLDS_FOR_KM = 150;
 /** Propeller aircraft on no operator's service also circle over their work, so only a hold this close is an airport's. */
 const OVERHEAD_KM = 25;
-/** A second large airport this little farther off may as well be the one. */
-const RIVAL_KM = 40;
+/** A second large airport may as well be the one, unless it is this much farther off, or this many times as far. */
+const RIVAL = { fartherKm: 40, timesAsFar: 3 };
 
 const isHub = ({ size, hasScheduledService }: Airport) => size === 'large' && hasScheduledService;
 
-function reachKm({ aircraft: { operator, typeCode }, isJet }: Profile): number {
+function reachKm({ aircraft: { operator, typeCode }, isJet, isLight }: Profile): number {
   const isWorking = typeCode !== null && !isJet && operator === null;
-  return isWorking ? OVERHEAD_KM : HOLDS_FOR_KM;
+  return isWorking || isLight ? OVERHEAD_KM : HOLDS_FOR_KM;
 }
 
 /** The airport that a hold seems to be for, while the flight is still in the air. */
@@ -27,7 +27,9 @@ export function airportAwaited(hold: LatLon, { history, leg }: Ledger): EventAir
     return { icao: expected.icao, certainty: 'sure' };
   const [nearest, next] = airportsNear(hold, reachKm(leg.profile), isHub, 2);
   if (!nearest) return null;
-  const hasRival = next !== undefined && distanceKm(hold, next) - distanceKm(hold, nearest) < RIVAL_KM;
+  const nearestKm = distanceKm(hold, nearest);
+  const rivalKm = Math.min(nearestKm + RIVAL.fartherKm, nearestKm * RIVAL.timesAsFar);
+  const hasRival = next !== undefined && distanceKm(hold, next) < rivalKm;
   return { icao: nearest.icao, certainty: hasRival ? 'guess' : 'likely' };
 }
 

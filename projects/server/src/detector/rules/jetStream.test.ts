@@ -46,4 +46,14 @@ describe('jet-stream speed', () => {
   it('refuses a surge that cannot be flown, however long the positions agree', () => {
     expect(statesOf('jet_stream', cruising().fly(120).fly(40, { toKt: 778 }).fly(900))).toEqual([]);
   });
+
+  it('takes a speed from the positions alone only while their clock is steady', () => {
+    const unreported = (gsKt: number) => cruising({ gsKt }).fly(300, { says: { gsKt: null } }).reports;
+    const slipping = unreported(635).map((report, index) => ({
+      ...report,
+      t: report.t - 0.4 * Math.min(3, Math.max(0, index - 10)),
+    }));
+    expect(confirmedOf('jet_stream', unreported(660))).toHaveLength(1);
+    expect(confirmedOf('jet_stream', slipping)).toEqual([]);
+  });
 });

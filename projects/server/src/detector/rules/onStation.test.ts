@@ -26,7 +26,10 @@ describe('on station', () => {
   });
 
   it('follows a racetrack with legs of 150 km, and stops counting when the aircraft leaves', () => {
-    const [event] = confirmedOf('on_station', tanker({ typeCode: 'E3TF' }).racetrack(6, 900).fly(3_000));
+    const [event] = confirmedOf(
+      'on_station',
+      tanker({ typeCode: 'E3TF' }).fly(900).racetrack(6, 900).fly(3_000),
+    );
     expect(event.facts).toMatchObject({ role: 'surveillance', durationS: expect.closeTo(5_760, -2) });
   });
 
@@ -37,5 +40,15 @@ describe('on station', () => {
 
   it('takes back the hold that its first orbits passed for', () => {
     expect(statesOf('hold', orbiting(60))).toEqual(['confirmed', 'withdrawn']);
+  });
+
+  it('counts from first sight for an aircraft already in its pattern', () => {
+    expect(
+      confirmedOf('on_station', tanker().racetrack(3, 600).fly(60, { turnDeg: 180 }).fly(120)),
+    ).toMatchObject([{ eventTime: START_S, facts: { durationS: expect.closeTo(2_760, -2) } }]);
+  });
+
+  it('is not for a military King Air, which may be a trainer', () => {
+    expect(statesOf('on_station', orbiting(60, { typeCode: 'B350', flaggedMilitary: true }))).toEqual([]);
   });
 });

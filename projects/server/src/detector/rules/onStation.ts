@@ -4,7 +4,7 @@
  */
 import { distanceKm, THRESHOLDS, TICK_S } from '@oddtrack/shared';
 import { findingOf, type Ledger } from '../events/ledger';
-import { pinOf, type Pin } from '../legs/leg';
+import { pinOf, type Leg, type Pin } from '../legs/leg';
 import { isAtRunway, isTurning, type Sample } from '../track/sample';
 import { PROVISIONAL_SHARE, type Rule } from './rule';
 
@@ -18,6 +18,8 @@ const TURN_KM = 8;
 const SAME_END_KM = 50;
 /** A turn is over after this long straight, since coarse positions show one in fits and starts. */
 const ROLLED_OUT_S = 40;
+/** An aircraft first heard about one leg or less before its first turn was already in the pattern. */
+const ON_STATION_WITHIN_LAPS = 0.6;
 
 /** A point of the track, with how much of the flight had been seen by then. */
 interface Milestone {
@@ -39,9 +41,20 @@ interface Patrol {
   spanKm: number;
 }
 
-function reverse(patrol: Patrol, sample: Sample): void {
+function startOfPattern(
+  firstTurn: Milestone,
+  { seenS }: Patrol,
+  { start, firstSeen, originIcao }: Leg,
+): Milestone {
+  const wasOnStation =
+    originIcao === null && firstTurn.pin.t - firstSeen <= (seenS - firstTurn.seenS) * ON_STATION_WITHIN_LAPS;
+  return wasOnStation ? { pin: { ...start, t: firstSeen }, seenS: 0 } : firstTurn;
+}
+
+function reverse(patrol: Patrol, sample: Sample, leg: Leg): void {
   const [last, beforeLast] = patrol.ends.toReversed();
-  if (beforeLast && distanceKm(beforeLast.at, sample) <= SAME_END_KM) patrol.start ??= beforeLast.start;
+  if (beforeLast && distanceKm(beforeLast.at, sample) <= SAME_END_KM)
+    patrol.start ??= startOfPattern(beforeLast.start, patrol, leg);
   const legKm = last ? distanceKm(last.at, sample) : 0;
   patrol.spanKm = patrol.start ? Math.max(patrol.spanKm, legKm) : legKm;
   patrol.ends = [...patrol.ends.slice(-1), { at: pinOf(sample), start: patrol.turnStart }];
@@ -50,7 +63,7 @@ function reverse(patrol: Patrol, sample: Sample): void {
   patrol.rollingOut = true;
 }
 
-function followTurns(patrol: Patrol, sample: Sample): void {
+function followTurns(patrol: Patrol, sample: Sample, leg: Leg): void {
   if (isTurning(sample)) {
     if (patrol.straightS >= ROLLED_OUT_S) patrol.turnStart = { pin: pinOf(sample), seenS: patrol.seenS };
     patrol.straightS = 0;
@@ -60,7 +73,7 @@ function followTurns(patrol: Patrol, sample: Sample): void {
     patrol.courseDeg = sample.turnedDeg;
     patrol.rollingOut = false;
   }
-  if (Math.abs(sample.turnedDeg - patrol.courseDeg) >= REVERSAL_DEG) reverse(patrol, sample);
+  if (Math.abs(sample.turnedDeg - patrol.courseDeg) >= REVERSAL_DEG) reverse(patrol, sample, leg);
 }
 
 function report(start: Milestone, patrol: Patrol, sample: Sample, ledger: Ledger): void {
@@ -104,7 +117,7 @@ export const onStation: Rule<Patrol> = {
     if (!sample.reliable || sample.afterGap) return patrol;
     if (!patrol) return startPatrol(sample);
     patrol.seenS += TICK_S;
-    followTurns(patrol, sample);
+    followTurns(patrol, sample, ledger.leg);
 
     const [last, beforeLast] = patrol.ends.toReversed();
     if (!last) return patrol;

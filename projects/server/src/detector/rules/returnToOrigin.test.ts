@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { confirmedOf, detect } from '../test-utils/detect';
-import { departing } from '../test-utils/pilot';
+import { departing, onFinal } from '../test-utils/pilot';
 
 const circuit = (outboundS: number) => departing('EGCC').fly(outboundS).landAt('EGCC');
 const airborneS = ({ reports }) => reports.filter(({ onGround }) => !onGround).length * 10;
@@ -37,5 +37,18 @@ describe('return to origin', () => {
     const pilot = departing('EGCC').approach('EGCC', 100).set({ onGround: true });
     pilot.fly(40, { toKt: 1, unheard: true }).fly(240, { unheard: true }).fly(60);
     expect(detect(pilot)).toMatchObject({ events: [], flights: [{ destination: { icao: 'EGCC' } }] });
+  });
+
+  it('takes no climb for a departure when there was no time to land before it', () => {
+    const pilot = onFinal('EGCC', 24, 5_000).fly(60, { toFt: 4_500 });
+    pilot.fly(330, { turnDeg: 360, unheard: true }).fly(290, { toFt: 800, unheard: true });
+    expect(detect(pilot.fly(90, { toFt: 4_000 }).fly(900).landAt('EGCC')).events).toEqual([]);
+  });
+
+  it('needs only one ground report where the descent meets the ground, whatever the speed', () => {
+    const pilot = departing('EGCC').fly(900).approach('EGCC', 1_500);
+    pilot.set({ gsKt: 240 }).fly(70, { toFt: pilot.now.altFt - 1_500 });
+    Object.assign(pilot.reports.at(-1), { onGround: true, altFt: null });
+    expect(confirmedOf('return_to_origin', pilot)).toMatchObject([{ flight: { landingInferred: false } }]);
   });
 });

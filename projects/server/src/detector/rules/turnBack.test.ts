@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { confirmedOf, statesOf } from '../test-utils/detect';
+import { confirmedOf, detect, statesOf } from '../test-utils/detect';
 import { cruising } from '../test-utils/pilot';
 
 const turning = (turnDeg: number, heldS: number, altFt = 35_000) =>
@@ -48,5 +48,29 @@ describe('turn-back', () => {
     expect(
       statesOf('turn_back', cruising().fly(600).fly(150, { turnDeg: 180, unheard: true }).fly(600)),
     ).toEqual([]);
+  });
+
+  it('is provisional from 90°, and the same event once the turn is finished', () => {
+    expect(statesOf('turn_back', turning(92, 200))).toEqual(['provisional', 'withdrawn']);
+    expect(statesOf('turn_back', turning(88, 200))).toEqual([]);
+    const { published, events } = detect(turning(92, 200).fly(90, { turnDeg: 88 }).fly(400));
+    expect([published[0], ...events]).toMatchObject([{ state: 'provisional' }, { state: 'confirmed' }]);
+  });
+
+  it('needs 2 min of the old course from first sight', () => {
+    const heardFor = (steadyS: number) => cruising().fly(steadyS).fly(150, { turnDeg: 180 }).fly(400);
+    expect(confirmedOf('turn_back', heardFor(120))).toHaveLength(1);
+    expect(confirmedOf('turn_back', heardFor(100))).toEqual([]);
+  });
+
+  it('sees none in a departure that swings round to its route while climbing through FL200', () => {
+    const pilot = cruising({ altFt: 10_000 }).fly(360, { toFt: 18_000 });
+    expect(statesOf('turn_back', pilot.fly(180, { turnDeg: 170, toFt: 24_000 }).fly(600))).toEqual([]);
+  });
+
+  it("believes a sudden corner only if the aircraft's own track follows it", () => {
+    const cornering = (says) => cruising().fly(600).set({ trackDeg: 265 }).fly(400, { says });
+    expect(confirmedOf('turn_back', cornering({}))).toHaveLength(1);
+    expect(confirmedOf('turn_back', cornering({ trackDeg: 90 }))).toEqual([]);
   });
 });

@@ -14,7 +14,7 @@ const { minTurnDeg, minAltFt, minHeldS } = THRESHOLDS.turn_back;
 const COURSE_BAND_DEG = 30;
 /** Longer than a leg of nearly any hold. A course already being flown at first sight needs less. */
 const STEADY_S = 5 * MINUTE_S;
-const STEADY_FROM_FIRST_SIGHT_S = 3 * MINUTE_S;
+const STEADY_FROM_FIRST_SIGHT_S = 2 * MINUTE_S;
 /** Room for a turn in two stages, as flown to leave an oceanic track. */
 const MAX_TURN_S = 10 * MINUTE_S;
 const REVERSES_AGAIN_S = 30 * MINUTE_S;
@@ -74,6 +74,24 @@ function beginReversal(courses: Courses, sample: Sample, altFt: number): void {
   courses.steadyAt = 0;
 }
 
+/** A turn that has stopped short of a reversal may be its first stage, and shares its occurrence. */
+function suspectPartTurn(courses: Courses, sample: Sample, altFt: number, ledger: Ledger): void {
+  const { steadyAt, keptS: heldS } = courses;
+  if (heldS < PROVISIONAL_SHARE * minHeldS || heldS >= minHeldS || sample.t - steadyAt > MAX_TURN_S) return;
+  const turnDeg = Math.round(Math.abs(sample.turnedDeg - courses.steadyDeg));
+  if (turnDeg < PROVISIONAL_SHARE * minTurnDeg || turnDeg > minTurnDeg) return;
+  const occurrence = steadyAt - ledger.leg.firstSeen;
+  ledger.suspect({
+    ruleId: 'turn_back',
+    occurrence,
+    pin: findingOf(ledger.leg, 'turn_back', occurrence)?.pin ?? pinOf(sample),
+    windowStart: steadyAt,
+    windowEnd: sample.t,
+    facts: { turnDeg, altFt: toHundreds(altFt), heldS },
+    excuse: courses.reversal ? 'reversed_again' : null,
+  });
+}
+
 function followNewCourse(reversal: Reversal, kept: boolean, sample: Sample, ledger: Ledger): void {
   if (reversal.heldS === null) return;
   const changeDeg = sample.turnedDeg - reversal.fromDeg;
@@ -113,7 +131,7 @@ export const turnBack: Rule<Courses> = {
 
     if (!state || sample.afterGap || !sample.reliable) {
       courses.courseDeg = sample.turnedDeg;
-      courses.keptS = STEADY_S - STEADY_FROM_FIRST_SIGHT_S;
+      courses.keptS = state || sample.afterGap ? STEADY_S - STEADY_FROM_FIRST_SIGHT_S : 0;
       courses.steadyAt = 0;
       if (reversal) reversal.heldS = null;
       return courses;
@@ -121,9 +139,15 @@ export const turnBack: Rule<Courses> = {
 
     const kept = keepsCourse(courses, sample);
     if (reversal) followNewCourse(reversal, kept, sample, ledger);
-    if (altFt === null || altFt < minAltFt + HALF_FLIGHT_LEVEL_FT) return courses;
+    if (altFt === null) return courses;
+    if (altFt < minAltFt + HALF_FLIGHT_LEVEL_FT) {
+      // A departure swings round to its route as it climbs, so the whole turn must be flown at height.
+      courses.steadyAt = 0;
+      return courses;
+    }
     if (reversal) noticeSecondReversal(reversal, sample, ledger);
     beginReversal(courses, sample, altFt);
+    suspectPartTurn(courses, sample, altFt, ledger);
     return courses;
   },
 };

@@ -6,6 +6,8 @@ import { feetClimbed, fpmOver } from './units';
 const NOISE_FT = 200;
 /** Between two readings, the rate of climb changes by less than this unless the aircraft is thrown about. */
 const RATE_CHANGE_FPM = 2_000;
+/** Readings far apart leave time for more: a go-around swings from glide path to full climb in under half a minute. */
+const PULL_UP = { fpmPerS: 150, maxFpm: 4_000 };
 /** The steepest sudden climb or dive that is believed from two readings alone. */
 const MAX_SUDDEN_FPM = 12_000;
 /** Its second step is within this factor of its first. */
@@ -50,7 +52,11 @@ function surpriseFt(from: Reading, { t, vsFpm }: Report, altFt: number): number 
 }
 
 function follows(from: Reading, report: Report, altFt: number): boolean {
-  return surpriseFt(from, report, altFt) <= NOISE_FT + feetClimbed(RATE_CHANGE_FPM, report.t - from.t);
+  const elapsedS = report.t - from.t;
+  const pullUpFpm = elapsedS > TRACK_GAP_S ? 0 : Math.min(PULL_UP.maxFpm, PULL_UP.fpmPerS * elapsedS);
+  return (
+    surpriseFt(from, report, altFt) <= NOISE_FT + feetClimbed(Math.max(RATE_CHANGE_FPM, pullUpFpm), elapsedS)
+  );
 }
 
 function advance(run: Reading, t: number, altFt: number): void {

@@ -134,6 +134,7 @@ function cleanMotion(cleaner: Cleaner, report: Report, silentS: number, fix: Fix
   const { motion, position } = cleaner;
   fix.lat = position.lat;
   fix.lon = position.lon;
+  fix.trackDeg = report.trackDeg;
   const turnedBeforeDeg = motion.turnedDeg;
   if (fix.position === 'good' && !followMotion(motion, fix, silentS, isCoarse(report))) {
     cleaner.corners = fix.t - cleaner.corneredAt <= ZIGZAG_S ? cleaner.corners + 1 : 1;

@@ -20,13 +20,24 @@ const MIN_MOVING_KT = 4;
 /** Even the smallest jet, on final into a gale, makes good more than this. */
 const MIN_ALOFT_JET_KT = 70;
 const LIFT_OFF_FPM = 250;
+/** The coarsest step of an altitude encoder. */
+const TOUCHDOWN_FT = 100;
 
 function minFlyingKt({ isJet, canLinger }: Profile): number {
   return isJet ? MIN_JET_KT : canLinger ? MIN_MOVING_KT : MIN_PROPELLER_KT;
 }
 
+/** The descent just seen leads down to the ground of this very airport. */
+function hasTouchedDown(fix: Fix, { t, altFt, rateFpm }: AltitudeFilter): boolean {
+  if (rateFpm === null || rateFpm > -LIFT_OFF_FPM || fix.t - t > TRACK_GAP_S) return false;
+  const reachedFt = altFt + fix.qnhCorrectionFt + feetClimbed(rateFpm, fix.t - t);
+  const airport = airfieldAt(fix)?.airport;
+  return airport !== undefined && Math.abs(reachedFt - airport.elevationFt) <= TOUCHDOWN_FT;
+}
+
 /** A ground flag is believed where the aircraft can have come down, at a speed that suits the place. */
 export function isGroundFlagCredible(fix: Fix, altitude: AltitudeFilter | null, profile: Profile): boolean {
+  if (altitude && hasTouchedDown(fix, altitude)) return true;
   const speedKt = fix.gsKt ?? 0;
   if (speedKt > MAX_ROLL_KT) return false;
   if (!altitude) return true;

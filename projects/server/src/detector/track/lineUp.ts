@@ -1,4 +1,5 @@
 import { distanceKm, travel, wrapDeg, type Airport, type LatLon } from '@oddtrack/shared';
+import type { Profile } from '../profile';
 import { ABOVE_ALL_AIRFIELDS_FT, airfieldsAround, offsetFrom, type Runway } from './airfields';
 
 /** Wider than any rule needs, so that a distant runway that fits well beats a near one that is merely overflown. */
@@ -16,6 +17,8 @@ const OFF_GLIDE_FT = 2_000;
 const MIN_JET_RUNWAY_KM = 1.2;
 /** No departure is higher than this for the distance it has come, even on a day of low pressure. */
 const CLIMB_OUT = { atThresholdFt: 500, ftPerKm: 650 };
+/** A threshold lies ahead within about 35° of the track. An aircraft any higher may merely be passing by. */
+const AHEAD = { spread: 0.7, maxKm: 10, maxHeightFt: 1_100 };
 const TYPICAL_RUNWAY_KM = 2;
 const TYPICAL_STRIP_KM = 1;
 
@@ -24,7 +27,8 @@ export interface LineUp {
   runway: Runway;
   heightFt: number;
   thresholdKm: number;
-  asideKm: number;
+  /** Null for an aircraft that heads for the threshold from outside the runway's line. */
+  asideKm: number | null;
 }
 
 interface Flying extends LatLon {
@@ -33,15 +37,16 @@ interface Flying extends LatLon {
   trackDeg: number | null;
 }
 
+const isStrip = ({ size, hasScheduledService }: Airport) => size === 'small' && !hasScheduledService;
+
 function standInRunway(airport: Airport, headingDeg: number): Runway {
-  const lengthKm =
-    airport.size === 'small' && !airport.hasScheduledService ? TYPICAL_STRIP_KM : TYPICAL_RUNWAY_KM;
+  const lengthKm = isStrip(airport) ? TYPICAL_STRIP_KM : TYPICAL_RUNWAY_KM;
   const { lat, lon } = travel(airport, headingDeg, -lengthKm / 2);
   return { ident: null, lat, lon, headingDeg, elevationFt: airport.elevationFt, lengthKm };
 }
 
 /** The runway whose line the aircraft follows best, on its way in or out. */
-export function findLineUp(point: Flying, way: 'in' | 'out', isJet: boolean): LineUp | null {
+export function findLineUp(point: Flying, way: 'in' | 'out', { isJet, aircraft }: Profile): LineUp | null {
   const { altFt, trackDeg } = point;
   if (altFt === null || trackDeg === null || altFt > ABOVE_ALL_AIRFIELDS_FT) return null;
   const aboveSeaFt = altFt + point.qnhCorrectionFt;
@@ -49,6 +54,8 @@ export function findLineUp(point: Flying, way: 'in' | 'out', isJet: boolean): Li
   let bestMisfit = Infinity;
   for (const { airport, runways } of airfieldsAround(point)) {
     if (aboveSeaFt - airport.elevationFt > MAX_HEIGHT_FT) continue;
+    // A jet airliner that points at a flying club's runway is turning in to the airport next door.
+    if (isJet && aircraft.category === 'airliner' && isStrip(airport)) continue;
     for (const runway of runways.length > 0 ? runways : [standInRunway(airport, trackDeg)]) {
       // A stand-in points wherever the aircraft does, which says nothing in its favour.
       const offCourseDeg =
@@ -70,4 +77,23 @@ export function findLineUp(point: Flying, way: 'in' | 'out', isJet: boolean): Li
     }
   }
   return best;
+}
+
+/** A curved or circling approach joins the runway's line only at the last, but it heads for the threshold sooner. */
+export function findThresholdAhead(point: Flying): LineUp | null {
+  const { altFt, trackDeg } = point;
+  if (altFt === null || trackDeg === null || altFt > ABOVE_ALL_AIRFIELDS_FT) return null;
+  const aboveSeaFt = altFt + point.qnhCorrectionFt;
+  let nearest: LineUp | null = null;
+  for (const { airport, runways } of airfieldsAround(point)) {
+    if (isStrip(airport) || aboveSeaFt - airport.elevationFt > AHEAD.maxHeightFt) continue;
+    for (const runway of runways) {
+      const { alongKm, asideKm } = offsetFrom(point, trackDeg, runway);
+      if (asideKm > AHEAD.spread * alongKm) continue;
+      const thresholdKm = distanceKm(runway, point);
+      if (thresholdKm > (nearest?.thresholdKm ?? AHEAD.maxKm)) continue;
+      nearest = { airport, runway, heightFt: aboveSeaFt - runway.elevationFt, thresholdKm, asideKm: null };
+    }
+  }
+  return nearest;
 }

@@ -14,12 +14,17 @@ const BRISK_TURN_DEG_PER_S = 6;
 const MAX_BEND_DEG = 160;
 /** Slower craft really can turn on the spot. */
 const NIMBLE_KT = 40;
+/** Below this speed the wind swings a track about, so that it vouches for no corner. */
+const STEADY_TRACK_KT = 150;
 
 /** How far a reported value may lie from the measured one, which lags behind it. */
 const SPEED_AGREES_KT = 30;
 const SPEED_AGREES_SHARE = 0.2;
 const TRACK_AGREES_DEG = 45;
+const CORNER_AGREES_DEG = 10;
 const SPEED_PROVEN_SHARE = 0.08;
+/** Without a reported speed the positions vouch for themselves, and a slip of their clock must not pass. */
+const SPEED_STEADY_SHARE = 0.02;
 
 /** Above cruising speed, thrust and wind shear add this much at most, and a turn out of a gale this much more. */
 const CRUISE_KT = 500;
@@ -57,7 +62,7 @@ export function startMotion(): Motion {
   };
 }
 
-/** Takes in a good position, `silentS` after the one before. False when it makes a corner that cannot be flown. */
+/** Takes in a good position with its reported track, `silentS` after the one before. False at a doubtful corner. */
 export function followMotion(motion: Motion, fix: Fix, silentS: number, coarse: boolean): boolean {
   let flyable = true;
   if (motion.t === 0 || silentS > TRACK_GAP_S || fix.positionJumped) {
@@ -71,8 +76,9 @@ export function followMotion(motion: Motion, fix: Fix, silentS: number, coarse: 
     const averageKt = motion.averageKt ?? speedKt;
     motion.chordKt = Math.round(speedKt);
     motion.averageKt = Math.round(averageKt + (speedKt - averageKt) * Math.min(1, elapsedS / averageS));
+    const ownTrackDeg = coarse || speedKt < STEADY_TRACK_KT ? null : fix.trackDeg;
     if (lengthKm < chordKm) motion.courseDeg = null;
-    else flyable = followCourse(motion, fix, elapsedS) || speedKt < NIMBLE_KT;
+    else flyable = followCourse(motion, fix, elapsedS, ownTrackDeg) || speedKt < NIMBLE_KT;
   }
   motion.t = fix.t;
   motion.lat = fix.lat;
@@ -80,10 +86,12 @@ export function followMotion(motion: Motion, fix: Fix, silentS: number, coarse: 
   return flyable;
 }
 
-function followCourse(motion: Motion, fix: Fix, elapsedS: number): boolean {
+function followCourse(motion: Motion, fix: Fix, elapsedS: number, ownTrackDeg: number | null): boolean {
   const chordDeg = bearingDeg(motion, fix);
   const bendDeg = wrapDeg(chordDeg - (motion.courseDeg ?? chordDeg));
-  if (Math.abs(bendDeg) > Math.min(MAX_BEND_DEG, BEND_DEG + BRISK_TURN_DEG_PER_S * elapsedS)) {
+  const isCorner = Math.abs(bendDeg) > Math.min(MAX_BEND_DEG, BEND_DEG + BRISK_TURN_DEG_PER_S * elapsedS);
+  // A stray or late position makes a corner too, but the aircraft's own track does not follow it round.
+  if (isCorner && (ownTrackDeg === null || Math.abs(wrapDeg(ownTrackDeg - chordDeg)) > CORNER_AGREES_DEG)) {
     // When two chords running disagree with the course, the course was the mistake.
     if (motion.cornered) motion.courseDeg = null;
     motion.cornered = true;
@@ -130,7 +138,8 @@ export function proveSpeed(
     return false;
   }
   const { averageKt } = motion;
-  const isBorneOut = averageKt !== null && Math.abs(speedKt - averageKt) <= SPEED_PROVEN_SHARE * speedKt;
+  const share = reportedKt === null ? SPEED_STEADY_SHARE : SPEED_PROVEN_SHARE;
+  const isBorneOut = averageKt !== null && Math.abs(speedKt - averageKt) <= share * speedKt;
   // One wrong low reading must not make the true speed look like a surge.
   if (isBorneOut || speedKt > motion.attainedKt) motion.attainedKt = Math.min(speedKt, reachableKt);
   return isBorneOut;
