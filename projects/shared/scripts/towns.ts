@@ -6,6 +6,8 @@ import { sourceTowns } from './sources';
 
 /** GeoNames' codes for districts, and for places that are abandoned, destroyed or historical. */
 const NOT_A_TOWN = /^PPL(X|Q|W|H|CH)$/;
+/** Numbered settlements, district offices, and names in mixed scripts or too long for a headline. */
+const NOT_A_NAME = /[\d\u0600-\u06ff]|^‘Alaqahdari|.{27}/;
 const FAMOUS_POPULATION = 200_000;
 const WELL_KNOWN_POPULATION = 40_000;
 /** A smaller town is named only where no larger one is this close. */
@@ -20,9 +22,13 @@ const reachKmOf = (population: number) => 8 * (Math.max(population, 1000) / 10_0
 function plainSpelling(name: string, countryCode: string): string {
   if (['LV', 'LT', 'NZ'].includes(countryCode)) return name;
   const letters = name.normalize('NFD');
+  const hasForeignCedilla =
+    !['RO', 'MD', 'TR', 'AZ', 'TM'].includes(countryCode) && /[st]\u0327/i.test(letters);
   const isTransliterated =
-    ['GR', 'VN'].includes(countryCode) || /[\u0304\u0323\u0331]|[HhZz]\u0327/.test(letters);
-  return isTransliterated ? letters.replace(/\p{Mark}/gu, '') : name;
+    ['GR', 'VN'].includes(countryCode) ||
+    hasForeignCedilla ||
+    /[\u0304\u0323\u0331]|[HhZz]\u0327/.test(letters);
+  return isTransliterated ? letters.replace(/\p{Mark}/gu, '').replaceAll('Đ', 'D') : name;
 }
 
 const towns = sourceTowns
@@ -37,7 +43,7 @@ const towns = sourceTowns
     lon: loc.coordinates[0],
     lat: loc.coordinates[1],
   }))
-  .filter(({ name }) => /^['’‘]?\p{Script=Latin}/u.test(name))
+  .filter(({ name }) => /^['’‘]?\p{Script=Latin}/u.test(name) && !NOT_A_NAME.test(name))
   .sort((a, b) => b.population - a.population);
 type Town = (typeof towns)[number];
 
@@ -59,12 +65,13 @@ export function landmarkTowns(): Town[] {
   return tellNamesakesApart([...kept]);
 }
 
-/** "Near Paris" must not mean Texas, nor "near Liberia" Costa Rica. */
+/** "Near Paris" must not mean Texas, nor "near Liberia" Costa Rica. A small American town is known by its state. */
 function tellNamesakesApart(landmarks: Town[]): Town[] {
   const countryNames = new Set(getCountryDataList().map(({ name }) => name));
   const famous = landmarks.filter(({ population }) => population >= FAMOUS_POPULATION);
   return landmarks.map((town) => {
     const isOvershadowed =
+      (town.countryCode === 'US' && town.population < FAMOUS_POPULATION) ||
       countryNames.has(town.name) ||
       famous.some(
         ({ name, region, population }) =>

@@ -41,6 +41,16 @@ const ENGLISH_NAMES = new Map(
     Donostia: 'San Sebastián',
     Irakleion: 'Heraklion',
     'Las Palmas de Gran Canaria': 'Las Palmas',
+    'Santo Domingo de los Colorados': 'Santo Domingo',
+    'San Fernando del Valle de Catamarca': 'Catamarca',
+    'Presidencia Roque Sáenz Peña': 'Sáenz Peña',
+    'Dolores Hidalgo Cuna de la Independencia Nacional': 'Dolores Hidalgo',
+    'Puerto Francisco de Orellana': 'Coca',
+    'Palikir - National Government Center': 'Palikir',
+    'Edinburgh of the Seven Seas': 'Tristan da Cunha',
+    'Ras Al Khaimah City': 'Ras Al Khaimah',
+    'Al-`Ula': 'Al Ula',
+    'Al ‘Alamayn': 'El Alamein',
   }),
 );
 

@@ -14,7 +14,12 @@ const routineReasonSchema = z.enum([
 export type RoutineReason = z.infer<typeof routineReasonSchema>;
 
 /** Where something happened, in words: at Denver, near Madison, over the North Atlantic. */
-const placeSchema = z.object({ relation: z.enum(['at', 'near', 'over']), name: z.string() });
+const placeSchema = z.object({
+  relation: z.enum(['at', 'near', 'over']),
+  name: z.string(),
+  /** Said in place of a name that is too vague: 140 km west of Dubbo. The bearing is from the town. */
+  from: z.object({ town: z.string(), distanceKm: z.number(), bearingDeg: z.number() }).optional(),
+});
 export type Place = z.infer<typeof placeSchema>;
 
 const eventFieldsSchema = z.object({

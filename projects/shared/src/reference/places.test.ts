@@ -14,6 +14,8 @@ it.each([
   [27, -13.2, 'near Laayoune', 'EH'],
   [35.2, 33.5, 'near Nicosia', 'CY'],
   [33.66, -95.55, 'near Paris, TX', 'US'],
+  [39.6, -110.8, 'near Price, UT', 'US'],
+  [30.5, 38.2, 'near Tubarjal', 'SA'],
   [-16.9, 133, 'over Australia', 'AU'],
   [-16.9, -20, 'over the South Atlantic', null],
   [65.7, 37, 'over the White Sea', null],
@@ -35,6 +37,16 @@ it.each([
 ])('puts %d, %d %s', (lat, lon, words, code) => {
   const { place, countryCode } = locate({ lat, lon });
   expect([`${place.relation} ${place.name}`, countryCode]).toEqual([words, code]);
+});
+
+it('measures from a town where a country or an ocean is too vague, and not in a named sea', () => {
+  expect(locate({ lat: -23.7, lon: 135.3 }).place.from).toEqual({
+    town: 'Alice Springs',
+    distanceKm: 140,
+    bearingDeg: 90,
+  });
+  expect(locate({ lat: 38.7, lon: -12 }).place.from).toMatchObject({ town: 'Lisbon', distanceKm: 250 });
+  expect(locate({ lat: 56, lon: 3 }).place.from).toBeUndefined();
 });
 
 it('has words and a continent for every point on Earth', () => {

@@ -1,5 +1,5 @@
 import { iso1A2Code } from '@rapideditor/country-coder';
-import { distanceKm } from '../lib/geo';
+import { bearingDeg, distanceKm } from '../lib/geo';
 import { once } from '../lib/once';
 import type { Airport } from '../models/airport';
 import type { Place } from '../models/event';
@@ -12,6 +12,10 @@ import { allTowns } from './towns';
 
 /** Any farther, and "near" would mislead. */
 const NEAR_KM = 80;
+/** A country or an ocean is too vague a place while a town to measure from is this close. */
+const LANDMARK_KM = 400;
+const LANDMARK_STEP_KM = 10;
+const OCEAN = /Atlantic|Pacific|Ocean/;
 /** Keeps a village right below from outbidding the city next to it. */
 const OVERHEAD_KM = 10;
 /** A city's fame grows faster than its extent. */
@@ -42,7 +46,7 @@ export function locate(point: LatLon): { place: Place; countryCode: string | nul
   const { continent } = airport;
   const overLand = isOverLand(point);
   const countryCode = countryAt(point, airport) ?? (overLand ? airport.countryCode : null);
-  const town = bestKnownTownNear(point, countryCode);
+  const town = bestKnownTownNear(point, NEAR_KM, countryCode);
   if (town)
     return {
       place: { relation: 'near', name: town.name },
@@ -51,9 +55,22 @@ export function locate(point: LatLon): { place: Place; countryCode: string | nul
     };
   // The border data takes in wide stretches of sea, such as half the Gulf of Mexico.
   if (countryCode !== null && overLand) {
-    return { place: { relation: 'over', name: countryInSentence(countryCode) }, countryCode, continent };
+    return { place: placeWithin(countryInSentence(countryCode), point, countryCode), countryCode, continent };
   }
-  return { place: { relation: 'over', name: seaAt(point) }, countryCode: null, continent };
+  const name = seaAt(point);
+  const place: Place = OCEAN.test(name) ? placeWithin(name, point, null) : { relation: 'over', name };
+  return { place, countryCode: null, continent };
+}
+
+function placeWithin(name: string, point: LatLon, countryCode: string | null): Place {
+  const town = bestKnownTownNear(point, LANDMARK_KM, countryCode);
+  if (!town) return { relation: 'over', name };
+  const from = {
+    town: town.name,
+    distanceKm: Math.round(distanceKm(town, point) / LANDMARK_STEP_KM) * LANDMARK_STEP_KM,
+    bearingDeg: Math.floor(bearingDeg(town, point)),
+  };
+  return { relation: 'over', name, from };
 }
 
 function countryAt(point: LatLon, nearestAirport: Airport): string | null {
@@ -70,8 +87,8 @@ function countryByBorders({ lat, lon }: LatLon): string | null {
   return code && (PART_OF[code] ?? code);
 }
 
-function bestKnownTownNear(point: LatLon, countryCode: string | null) {
-  const ranked = townIndex()(point, NEAR_KM).map((town) => {
+function bestKnownTownNear(point: LatLon, radiusKm: number, countryCode: string | null) {
+  const ranked = townIndex()(point, radiusKm).map((town) => {
     // A card names the country too, so a town across the border reads oddly.
     const abroadFactor = countryCode === null || countryCode === town.countryCode ? 1 : 2;
     return {

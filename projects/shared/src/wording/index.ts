@@ -1,5 +1,6 @@
 import { MINUTE_S } from '../lib/time';
 import type { AircraftCategory } from '../models/aircraft';
+import type { Place } from '../models/event';
 import type { Flight } from '../models/flight';
 import type { Highlight } from '../models/highlight';
 import type { Continent } from '../models/primitives';
@@ -8,28 +9,41 @@ import { AVIATION_UNITS, type Units } from '../models/settings';
 import { THRESHOLDS } from '../models/thresholds';
 import { countryName } from '../reference/countries';
 import { RULE_TEXT } from './en/rules';
+import { TERMS } from './en/terms';
 import { formOf, type UnwordedEvent } from './forms';
 import { createQuantities } from './quantities';
 import { translator } from './translator';
+
+/** Two figures in a row need a comma: "at 38,000 ft, 140 km west of Dubbo". */
+const FIGURES_MEET = /(\d(?: (?:ft|m|min|h|s))?) (?=\d+ km )/;
 
 /** Puts events and measurements into words, for the app, for alerts and for stored headlines alike. */
 export function englishWording(units: Units = AVIATION_UNITS) {
   const t = translator();
   const quantities = createQuantities(t, units);
 
+  function where({ relation, name, from }: Place): string {
+    if (!from) return t(`where.${relation}`, { name });
+    const points = TERMS.compass.length;
+    const direction = t(`compass.${Math.round((from.bearingDeg * points) / 360) % points}`);
+    return t('where.from', { ...from, direction, quantities });
+  }
+
   function ruleText(event: UnwordedEvent, part: string): string {
     const key = `rule.${event.ruleId}.${part}`;
     const aircraft = event.flight?.aircraft;
     // A partial match may have words of its own, which claim less.
-    return t(event.state === 'confirmed' ? key : [`${key}_provisional`, key], {
+    const text = t(event.state === 'confirmed' ? key : [`${key}_provisional`, key], {
       ...event.facts,
       context: formOf(event),
       limit: THRESHOLDS[event.ruleId],
       place: event.place,
-      where: t(`where.${event.place.relation}`, event.place),
+      where: where(event.place),
+      spanS: event.windowEnd - event.windowStart,
       typeName: aircraft?.typeName ?? aircraft?.typeCode ?? t('unknownType'),
       quantities,
     });
+    return event.place.from ? text.replace(FIGURES_MEET, '$1, ') : text;
   }
 
   return {

@@ -33,6 +33,7 @@ export function createQuantities(t: Translate, units: Units) {
 
   return {
     number: whole,
+    laps: (turnedDeg: number) => whole(turnedDeg / 360),
     altitude,
     /** "FL350", or metres for those who chose them. */
     level: (feet: number) =>

@@ -6,6 +6,13 @@ import { englishWording } from './index';
 const aviation = englishWording();
 const metric = englishWording({ altitude: 'm', speed: 'kmh' });
 
+const fireBomber = sampleFlight({
+  aircraft: { ...sampleFlight().aircraft, typeCode: 'S2P', category: 'other' },
+});
+const outback = (bearingDeg) => ({
+  place: { relation: 'over', name: 'Australia', from: { town: 'Dubbo', distanceKm: 140, bearingDeg } },
+});
+
 const allTextOf = (wording, event) => [
   wording.headline(event),
   wording.explanation(event),
@@ -30,11 +37,16 @@ describe('headlines', () => {
   it.each([
     ['hold', {}, 'Held for 22 min near Heathrow'],
     ['hold', { state: 'provisional' }, 'Circling near Heathrow'],
+    ['hold', { flight: fireBomber }, 'Circled for 22 min near Heathrow'],
     ['steep_descent', {}, 'Descended 9,800 ft in 3 min near Heathrow'],
     ['go_around', { place: { relation: 'at', name: 'Denver' } }, 'Went around at Denver'],
     ['repeated_approaches', {}, 'Went around twice near Heathrow'],
     ['repeated_approaches', { facts: { goAroundCount: 4 } }, 'Went around 4 times near Heathrow'],
     ['on_station', {}, 'Tanker on station for 1 h 10 min near Heathrow'],
+    ['on_station', { state: 'provisional' }, 'Tanker circling near Heathrow'],
+    ['hold', outback(265), 'Held for 22 min, 140 km west of Dubbo'],
+    ['hold', { ...outback(350), state: 'provisional' }, 'Circling 140 km north of Dubbo'],
+    ['squawk', outback(130), 'Squawked 7700, 140 km southeast of Dubbo'],
     ['airport_cluster', {}, '7 aircraft held near Heathrow'],
   ])('%s %j', (ruleId, overrides, headline) => {
     expect(sampleEvent(ruleId, overrides).headline).toBe(headline);
@@ -46,6 +58,15 @@ describe('headlines', () => {
       `Squawked 7700 near ${name}`,
     );
   });
+});
+
+it.each([
+  ['squawk', { facts: { heldS: 0, reportCount: 2 } }, 'sent 7700 in 2 reports'],
+  ['return_to_origin', { facts: { distanceKm: 9.4 } }, 'landed 9.4 km from it'],
+  ['hold', { facts: { turnedDeg: 1_131 } }, 'Flew 3 laps'],
+  ['hold', { state: 'provisional', facts: { turnedDeg: 400 } }, 'Has turned through 400°'],
+])('explains %s %j', (ruleId, overrides, words) => {
+  expect(aviation.explanation(sampleEvent(ruleId, overrides))).toContain(words);
 });
 
 it('names the basis of a diversion', () => {

@@ -17,6 +17,7 @@ export const ASIA_PACIFIC_AIRLINES = `
   ANO|TL|Airnorth|AU
   ANZ|NZ|Air New Zealand|NZ
   APG|Z2|Philippines AirAsia|PH
+  ATX|T6|AirSWIFT|PH
   APJ|MM|Peach|JP
   APZ|YP|Air Premia|KR
   ASV|RS|Air Seoul|KR

@@ -16,13 +16,13 @@ interface RuleText {
   evidence: [label: string, needed: string, measured: string][];
 }
 
-/** Text can use the event's facts, its `place` and `where`, and the rule's thresholds under `limit`. It never names a cause. */
+/** Text can use the event's facts, its `place`, `where` and `spanS`, and the thresholds under `limit`. It never names a cause. */
 export const RULE_TEXT: Record<RuleId, RuleText> = {
   squawk: {
     name: 'Emergency squawk',
     headline: 'Squawked {{code}} {{where}}',
-    explanation:
-      'The transponder sent {{code}} for {{heldS, duration}}, over {{reportCount, number}} reports.',
+    explanation: 'The transponder sent {{code}} for {{heldS, duration}}, in {{reportCount, number}} reports.',
+    explanation_scattered: 'The transponder sent {{code}} in {{reportCount, number}} reports.',
     explanation_first_report: 'The transponder has sent {{code}} once so far.',
     chapter: 'Squawked {{code}}',
     record: 'Longest emergency squawk today',
@@ -35,7 +35,7 @@ export const RULE_TEXT: Record<RuleId, RuleText> = {
     name: 'Steep descent',
     headline: 'Descended {{lossFt, altitude}} in {{durationS, duration}} {{where}}',
     explanation:
-      'Left {{fromFt, altitude}} and lost {{lossFt, altitude}} in {{durationS, exactDuration}}, an average of {{averageFpm, verticalRate}}.',
+      'From {{fromFt, altitude}}, it lost {{lossFt, altitude}} in {{durationS, exactDuration}}, an average of {{averageFpm, verticalRate}}.',
     chapter: 'Descended {{lossFt, altitude}}',
     record: 'Steepest descent today',
     evidence: [
@@ -67,6 +67,8 @@ export const RULE_TEXT: Record<RuleId, RuleText> = {
     headline: 'Returned to {{place.name}} after {{airborneS, duration}}',
     explanation:
       'Flew as far as {{farthestKm, distance}} from {{place.name}}, and landed there again {{airborneS, duration}} after take-off.',
+    explanation_nearby:
+      'Flew as far as {{farthestKm, distance}} from {{place.name}}, and landed {{distanceKm, distance}} from it after {{airborneS, duration}} in the air.',
     chapter: 'Returned to {{place.name}}',
     record: 'Longest flight back to its origin today',
     evidence: [
@@ -108,12 +110,14 @@ export const RULE_TEXT: Record<RuleId, RuleText> = {
   hold: {
     name: 'Hold',
     headline: 'Held for {{durationS, duration}} {{where}}',
-    headline_no_airport: 'Circled for {{durationS, duration}} {{where}}',
+    headline_circles: 'Circled for {{durationS, duration}} {{where}}',
     headline_provisional: 'Circling {{where}}',
     explanation:
-      'Turned through {{turnedDeg, number}}° in {{durationS, duration}} at about {{altFt, altitude}}, within {{radiusKm, distance}} of one point.',
+      'Flew {{turnedDeg, laps}} laps in {{durationS, duration}}, within {{radiusKm, distance}} of one point, at an average of {{altFt, altitude}}.',
+    explanation_provisional:
+      'Has turned through {{turnedDeg, number}}° in {{durationS, duration}}, within {{radiusKm, distance}} of one point.',
     chapter: 'Held for {{durationS, duration}}',
-    chapter_no_airport: 'Circled for {{durationS, duration}}',
+    chapter_circles: 'Circled for {{durationS, duration}}',
     record: 'Longest hold today',
     evidence: [
       ['Turning', '{{limit.minTurns}} turns of {{limit.closedTurnDeg}}°', '{{turnedDeg, number}}°'],
@@ -135,9 +139,12 @@ export const RULE_TEXT: Record<RuleId, RuleText> = {
     headline: '{{aircraftCount}} aircraft held or went around {{where}}',
     headline_holds: '{{aircraftCount}} aircraft held near {{place.name}}',
     headline_go_arounds: '{{aircraftCount}} aircraft went around {{where}}',
-    explanation: '{{aircraftCount}} different aircraft held or went around {{where}} in one spell.',
-    explanation_holds: '{{aircraftCount}} different aircraft held near {{place.name}} in one spell.',
-    explanation_go_arounds: '{{aircraftCount}} different aircraft went around {{where}} in one spell.',
+    explanation:
+      '{{aircraftCount}} different aircraft held or went around {{where}} within {{spanS, duration}}.',
+    explanation_holds:
+      '{{aircraftCount}} different aircraft held near {{place.name}} within {{spanS, duration}}.',
+    explanation_go_arounds:
+      '{{aircraftCount}} different aircraft went around {{where}} within {{spanS, duration}}.',
     chapter: 'One of {{aircraftCount}} aircraft',
     record: 'Most aircraft affected at one airport today',
     evidence: [
@@ -147,6 +154,7 @@ export const RULE_TEXT: Record<RuleId, RuleText> = {
   low_cruise: {
     name: 'Low cruise',
     headline: 'Cruised at only {{altFt, altitude}} for {{levelS, duration}} {{where}}',
+    headline_provisional: 'Cruising at only {{altFt, altitude}} {{where}}',
     explanation:
       'A jet stayed level at {{altFt, altitude}} for {{levelS, duration}}, on a sector of at least {{sectorKm, distance}}.',
     chapter: 'Cruised at {{altFt, altitude}}',
@@ -181,7 +189,10 @@ export const RULE_TEXT: Record<RuleId, RuleText> = {
     name: 'On station',
     headline: 'Surveillance aircraft on station for {{durationS, duration}} {{where}}',
     headline_tanker: 'Tanker on station for {{durationS, duration}} {{where}}',
+    headline_provisional: 'Surveillance aircraft circling {{where}}',
+    headline_provisional_tanker: 'Tanker circling {{where}}',
     explanation: 'Flew a racetrack or orbit over one area for {{durationS, duration}}.',
+    explanation_provisional: 'Has kept turning back over one area for {{durationS, duration}}.',
     chapter: 'On station for {{durationS, duration}}',
     record: 'Longest time on station today',
     evidence: [
@@ -192,7 +203,7 @@ export const RULE_TEXT: Record<RuleId, RuleText> = {
   high_flyer: {
     name: 'High flyer',
     headline: 'Flew at {{peakFt, altitude}} {{where}}',
-    explanation: 'Reached {{peakFt, altitude}}, well above the levels where airliners cruise.',
+    explanation: 'Reached {{peakFt, altitude}}, above the levels where airliners cruise.',
     chapter: 'Reached {{peakFt, altitude}}',
     record: 'Highest flight today',
     evidence: [['Altitude', 'Above {{limit.minAltFt, altitude}}', '{{peakFt, altitude}}']],

@@ -38,7 +38,13 @@ export const TERMS = {
     min: '{{figure}} min',
     h: '{{figure}} h',
   },
-  where: { at: 'at {{name}}', near: 'near {{name}}', over: 'over {{name}}' },
+  where: {
+    at: 'at {{name}}',
+    near: 'near {{name}}',
+    over: 'over {{name}}',
+    from: '{{distanceKm, distance}} {{direction}} of {{town}}',
+  },
+  compass: ['north', 'northeast', 'east', 'southeast', 'south', 'southwest', 'west', 'northwest'],
   openSea: 'Open sea',
   unknownType: 'aircraft',
   outcome: {
