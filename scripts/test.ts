@@ -2,11 +2,20 @@ import { execa, type Options } from 'execa';
 import { startFirestore } from '../dev/stack/emulators';
 import { findChromium } from '../dev/stack/prerequisites';
 
+/** A suite that hangs should fail, and let the others run. */
+const SUITE_TIMEOUT_MS = 15 * 60_000;
+
 const results: { suite: string; passed: boolean; seconds: number }[] = [];
 
 async function runSuite(suite: string, [program, ...args]: [string, ...string[]], options?: Options) {
   console.log(`\n${suite}\n`);
-  const run = await execa(program, args, { preferLocal: true, stdio: 'inherit', reject: false, ...options });
+  const run = await execa(program, args, {
+    preferLocal: true,
+    stdio: 'inherit',
+    reject: false,
+    timeout: SUITE_TIMEOUT_MS,
+    ...options,
+  });
   results.push({ suite, passed: !run.failed, seconds: Math.round(run.durationMs / 1000) });
 }
 
