@@ -15,15 +15,15 @@ type Scope = 'event' | 'flight';
 export function useReplay({ flight, events, track: rows }: FlightRecord, openedEventId?: string) {
   const wording = useWording();
   const track = useMemo(() => rows.map(fromTrackRow), [rows]);
-  const chapters = useMemo(
-    () => chaptersOf(flight, events, track, wording),
-    [flight, events, track, wording],
-  );
 
   const [eventId, setEventId] = useState(openedEventId);
   const [chosenScope, setScope] = useState<Scope>(openedEventId === undefined ? 'flight' : 'event');
   const event = events.find(({ id }) => id === eventId) ?? leadEventOf(events);
   const scope = event ? chosenScope : 'flight';
+  const chapters = useMemo(
+    () => chaptersOf(flight, events, track, wording, event?.id),
+    [flight, events, track, wording, event],
+  );
   const stretch = useMemo(
     () => (event && scope === 'event' ? eventStretch(event, track) : wholeStretch(track)),
     [event, scope, track],

@@ -1,18 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
-import {
-  frameAround,
-  frameCentredOn,
-  isInFrame,
-  type Insets,
-  type ViewSize,
-} from '../components/map/framing';
+import { frameAround, frameCentredOn, isInFrame, type Insets } from '../components/map/framing';
 import type { MapFrame } from '../components/map/scene';
+import type { Size } from '../lib/boxes';
 import { momentAt } from '../lib/replay/moment';
 import { subjectOf } from '../lib/replay/subject';
 import type { Replay } from './useReplay';
 
 export interface MapRoom {
-  screen: ViewSize;
+  screen: Size;
   /** The height of the controls along the top. */
   topHeight: number;
   /** The height of the sheet and what rides on it, at rest. */

@@ -2,8 +2,9 @@ import { MINUTE_S, type ResponseOf } from '@oddtrack/shared';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 import { useStored } from '../store';
+import { isOpenTo } from '../store/entitlement';
 import { flightForgotten, flightSaved, readSavedFlight } from '../store/savedFlights';
-import { useTier } from './useTier';
+import { useTier, useWindowStartS } from './useTier';
 
 /** Saves a flight for use offline, and forgets one that the server no longer shows. */
 export function useKeepSaved(record: ResponseOf<'flight'> | undefined, refusedId: string | null): void {
@@ -26,16 +27,13 @@ export function useKeepSaved(record: ResponseOf<'flight'> | undefined, refusedId
 
 export function useSavedFlight(wantedId: string | null): ResponseOf<'flight'> | undefined {
   const tier = useTier();
+  const windowStartS = useWindowStartS();
   const json = useStored(
     (state) => state.savedFlights.recent.find(({ flightId }) => flightId === wantedId)?.json,
   );
   return useMemo(() => {
     const saved = json === undefined ? undefined : readSavedFlight(json);
-    return (
-      saved && {
-        ...saved,
-        events: saved.events.filter(({ state }) => tier === 'pro' || state === 'confirmed'),
-      }
-    );
-  }, [json, tier]);
+    if (!saved || saved.flight.lastSeen < windowStartS) return undefined;
+    return { ...saved, events: saved.events.filter((event) => isOpenTo(tier, event)) };
+  }, [json, tier, windowStartS]);
 }

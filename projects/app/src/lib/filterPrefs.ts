@@ -1,8 +1,10 @@
 import {
   RULE_FAMILY,
   RULE_IDS,
+  selectionOf,
   type EventFilter,
   type Family,
+  type FlightEvent,
   type LatLon,
   type RuleId,
 } from '@oddtrack/shared';
@@ -43,4 +45,14 @@ function areaOf(
 
 export function isNarrowed({ ruleIds, categories, area }: EventFilter): boolean {
   return ruleIds.length > 0 || categories.length > 0 || area.kind !== 'anywhere';
+}
+
+export function eventsPassing(filter: EventFilter, events: FlightEvent[]): FlightEvent[] {
+  const { acceptsTraits, acceptsPlace } = selectionOf(filter);
+  return events.filter(
+    (event) =>
+      (filter.includeRoutine || event.routineReason === null) &&
+      acceptsTraits({ ...event, categories: event.flight ? [event.flight.aircraft.category] : [] }) &&
+      acceptsPlace(event.lat, event.lon),
+  );
 }

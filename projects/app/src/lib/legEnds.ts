@@ -1,4 +1,5 @@
 import type { AirportLabel, Flight } from '@oddtrack/shared';
+import { MINUTE_S } from '@oddtrack/shared';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { fromUnixTime } from 'date-fns/fromUnixTime';
 
@@ -24,4 +25,10 @@ export function endOfLeg({ status, destination, landingInferred, firstSeen, last
     epochS: lastSeen,
     daysLater: differenceInCalendarDays(fromUnixTime(lastSeen), fromUnixTime(firstSeen)),
   };
+}
+
+/** Between the two times as a clock shows them, so that the sum holds. Null unless the leg was seen whole. */
+export function legDurationS({ origin, status, firstSeen, lastSeen }: Flight): number | null {
+  if (origin === null || status !== 'landed') return null;
+  return (Math.floor(lastSeen / MINUTE_S) - Math.floor(firstSeen / MINUTE_S)) * MINUTE_S;
 }

@@ -1,15 +1,24 @@
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { DAY_S, HOUR_S, MINUTE_S } from '@oddtrack/shared';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { fromUnixTime } from 'date-fns/fromUnixTime';
-import { minutesToHours } from 'date-fns/minutesToHours';
 import { i18n } from '../i18n';
 
-const HOURS_SHOWN_UP_TO = 48;
+const UNIT_S = { minutes: MINUTE_S, hours: HOUR_S, days: DAY_S };
+const DAYS_FROM_S = 2 * DAY_S;
+
+function ageOf(epochS: number, nowS: number): { unit: keyof typeof UNIT_S; count: number } {
+  const ageS = Math.max(0, differenceInSeconds(fromUnixTime(nowS), fromUnixTime(epochS)));
+  const unit = ageS < HOUR_S ? 'minutes' : ageS < DAYS_FROM_S ? 'hours' : 'days';
+  return { unit, count: Math.floor(ageS / UNIT_S[unit]) };
+}
 
 export function timeAgo(epochS: number, nowS: number): string {
-  const minutes = differenceInMinutes(fromUnixTime(nowS), fromUnixTime(epochS));
-  const hours = minutesToHours(minutes);
-  if (minutes < 1) return i18n.t('ago.now');
-  if (hours < 1) return i18n.t('ago.minutes', { count: minutes });
-  if (hours < HOURS_SHOWN_UP_TO) return i18n.t('ago.hours', { count: hours });
-  return i18n.t('ago.days', { count: Math.floor(hours / 24) });
+  const { unit, count } = ageOf(epochS, nowS);
+  return count === 0 ? i18n.t('ago.now') : i18n.t(`ago.${unit}`, { count });
+}
+
+/** The age as `timeAgo` words it, rounded down to its unit. */
+export function statedAgeS(epochS: number, nowS: number): number {
+  const { unit, count } = ageOf(epochS, nowS);
+  return count * UNIT_S[unit];
 }

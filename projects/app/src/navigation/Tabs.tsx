@@ -6,12 +6,12 @@ import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from '../components/ui/Text';
 import { FeedScreen } from '../screens/FeedScreen';
 import { FindScreen } from '../screens/FindScreen';
 import { RadarScreen } from '../screens/RadarScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { TAB_BAR_HEIGHT } from '../theme/metrics';
-import { TYPE } from '../theme/typography';
 import { useColors } from '../theme/useTheme';
 import type { TabRoutes } from './types';
 
@@ -33,7 +33,11 @@ export function Tabs() {
           tabBarIcon: ({ color }) => <Icon size={23} color={color} />,
           tabBarInactiveTintColor: colors.muted,
           tabBarLabelPosition: 'below-icon',
-          tabBarLabelStyle: TYPE.badge,
+          tabBarLabel: ({ color, children }) => (
+            <Text variant="badge" color={color} maxFontSizeMultiplier={1.3}>
+              {children}
+            </Text>
+          ),
           tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 4 },
         };
       }}

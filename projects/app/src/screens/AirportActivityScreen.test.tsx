@@ -32,7 +32,7 @@ it('explains a missing episode, a missing baseline, an empty day and delayed dat
   expect(screen.getByText(/once there is a week of history/)).toBeOnTheScreen();
   expect(screen.queryByText(/usually|than usual|as usual/)).toBeNull();
   expect(screen.getByText('No holds or go-arounds in the last 24 hours.')).toBeOnTheScreen();
-  expect(screen.getByText(/Live data is delayed/)).toBeOnTheScreen();
+  expect(screen.getByText(/Data delayed/)).toBeOnTheScreen();
 });
 
 it('tells an unknown airport from a lost connection', async () => {

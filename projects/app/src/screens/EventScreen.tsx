@@ -6,7 +6,7 @@ import type { StackScreenProps } from '../navigation/types';
 
 export function EventScreen({ route, navigation }: StackScreenProps<'Event'>) {
   const { eventId } = route.params;
-  const { event, record, refusal, openableFlightId, unreachable } = useEventFlight(eventId);
+  const { event, record, origin, refusal, openableFlightId, unreachable } = useEventFlight(eventId);
 
   // A cluster has no flight of its own, so its link leads on to its airport.
   const clusterIcao = event?.flight === null ? event.airportIcao : null;
@@ -17,12 +17,5 @@ export function EventScreen({ route, navigation }: StackScreenProps<'Event'>) {
   if (refusal || !record) {
     return <NoFlight refusal={refusal} openableFlightId={openableFlightId} unreachable={unreachable} />;
   }
-  return (
-    <FlightDetail
-      record={record}
-      eventId={eventId}
-      isPreview={openableFlightId === undefined}
-      unreachable={unreachable}
-    />
-  );
+  return <FlightDetail record={record} eventId={eventId} origin={origin} unreachable={unreachable} />;
 }

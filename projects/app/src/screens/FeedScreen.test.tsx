@@ -6,7 +6,7 @@ import { entitlementChecked } from '../store/entitlement';
 import { filtersChanged } from '../store/filters';
 import { feedSeen } from '../store/savedFeed';
 import { settingsChanged } from '../store/settings';
-import { NOW_S, PRO_ENTITLEMENT, renderScreen, serveApi } from '../test-utils/renderScreen';
+import { NOW_S, pageOf, PRO_ENTITLEMENT, renderScreen, serveApi } from '../test-utils/renderScreen';
 import { FeedScreen } from './FeedScreen';
 
 jest.mock('expo-location', () => ({
@@ -18,15 +18,8 @@ jest.mock('expo-location', () => ({
 const hold = sampleEvent('hold');
 const squawk = sampleEvent('squawk', {
   confirmedAt: SAMPLE_TIME + 900,
-  flight: sampleFlight({ status: 'airborne' }),
+  flight: sampleFlight({ status: 'airborne', destination: null }),
   otherRuleIds: ['turn_back'],
-});
-
-const pageOf = (events, rest) => ({
-  events,
-  nextCursor: null,
-  freshness: { lastDataAt: NOW_S, stale: false },
-  ...rest,
 });
 
 it('shows each part of a card, in the units chosen', async () => {
@@ -42,6 +35,7 @@ it('shows each part of a card, in the units chosen', async () => {
       'Squawked 7700 near Heathrow',
       'United Kingdom · British Airways · Boeing 787-9',
       'BAW123 · G-ZBKF',
+      'From LHR',
       'Also: Turn-back',
     ].join(''),
   );
@@ -83,13 +77,21 @@ it('marks where the user left off', async () => {
   expect(store.getState().savedFeed.seenUpTo).toBe(squawk.confirmedAt);
 });
 
-it('says when data is delayed, and then calls no flight live', async () => {
-  serveApi({ feed: () => pageOf([squawk], { freshness: { lastDataAt: NOW_S - 720, stale: true } }) });
-  await renderScreen(FeedScreen);
+it.each(['Latest', 'Highlights'])(
+  'says in %s when data is delayed, and then calls no flight live',
+  async (view) => {
+    const freshness = { lastDataAt: NOW_S - 720, stale: true };
+    serveApi({
+      feed: () => pageOf([squawk], { freshness }),
+      highlights: () => ({ highlights: [{ event: squawk, reason: { kind: 'record' } }], freshness }),
+    });
+    await renderScreen(FeedScreen);
+    fireEvent.press(screen.getByText(view));
 
-  await screen.findByText('Live data is delayed. The last positions came 12 min ago.');
-  expect(screen.queryByText('Live')).toBeNull();
-});
+    await screen.findByText('Data delayed, last update 12 min ago');
+    expect(screen.getByTestId('event-card')).not.toHaveTextContent(/Live/);
+  },
+);
 
 it('opens the airport for a cluster', async () => {
   const cluster = sampleEvent('airport_cluster');

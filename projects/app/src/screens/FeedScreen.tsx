@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import type { CardListHandle } from '../components/feed/CardList';
 import { HighlightsList } from '../components/feed/HighlightsList';
 import { LatestList } from '../components/feed/LatestList';
+import { RefreshButton } from '../components/feed/RefreshButton';
 import { ActiveFilters } from '../components/filters/ActiveFilters';
 import { Banner } from '../components/ui/Banner';
 import { IconButton } from '../components/ui/IconButton';
@@ -32,7 +32,7 @@ export function FeedScreen() {
       title={t('title')}
       actions={
         <>
-          <IconButton icon={RefreshCw} label={t('refresh')} onPress={() => list.current?.refresh()} />
+          <RefreshButton onPress={() => list.current?.refresh()} />
           <IconButton
             icon={SlidersHorizontal}
             label={t('filters:title')}
@@ -48,7 +48,7 @@ export function FeedScreen() {
         onChange={setView}
         style={styles.views}
       />
-      <ActiveFilters prefs={filters.prefs} />
+      <ActiveFilters prefs={filters.prefs} withRoutine={view === 'latest'} />
       {filters.locationProblem && (
         <Banner icon={MapPinOff} message={t(`filters:location.${filters.locationProblem}`)} pinned />
       )}

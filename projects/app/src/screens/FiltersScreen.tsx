@@ -15,23 +15,24 @@ import { Section } from '../components/ui/Section';
 import { SectionScroll } from '../components/ui/SectionScroll';
 import { SwitchRow } from '../components/ui/SwitchRow';
 import { useEventFilter } from '../hooks/useEventFilter';
+import { useGoBack } from '../hooks/useGoBack';
 import { useWording } from '../hooks/useWording';
-import type { StackScreenProps } from '../navigation/types';
 import { filtersChanged, NO_FILTERS, type FilterPrefs } from '../store/filters';
 import { GUTTER } from '../theme/metrics';
 import { themedStyles } from '../theme/useTheme';
 
-export function FiltersScreen({ navigation }: StackScreenProps<'Filters'>) {
+export function FiltersScreen() {
   const { t } = useTranslation(['filters', 'common']);
   const styles = useStyles();
   const dispatch = useDispatch();
+  const close = useGoBack();
   const wording = useWording();
   const [draft, setDraft] = useState(useEventFilter().prefs);
   const change = (part: Partial<FilterPrefs>) => setDraft((current) => ({ ...current, ...part }));
 
   function apply() {
     dispatch(filtersChanged(draft));
-    navigation.goBack();
+    close();
   }
 
   return (
@@ -41,7 +42,7 @@ export function FiltersScreen({ navigation }: StackScreenProps<'Filters'>) {
       actions={
         <>
           <Button kind="plain" label={t('clear')} onPress={() => setDraft(NO_FILTERS)} />
-          <IconButton icon={X} label={t('common:close')} onPress={() => navigation.goBack()} />
+          <IconButton icon={X} label={t('common:close')} onPress={close} />
         </>
       }
     >

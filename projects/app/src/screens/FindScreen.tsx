@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import TowerControl from 'lucide-react-native/icons/tower-control';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { AirportPicker } from '../components/airport/AirportPicker';
 import { DayRow } from '../components/find/DayRow';
 import { FoundFlights } from '../components/find/FoundFlights';
@@ -13,13 +13,13 @@ import { Button } from '../components/ui/Button';
 import { Row, RowGroup } from '../components/ui/Row';
 import { Screen } from '../components/ui/Screen';
 import { SearchField } from '../components/ui/SearchField';
+import { SectionScroll } from '../components/ui/SectionScroll';
 import { Text } from '../components/ui/Text';
 import { useServices } from '../context/ServicesContext';
 import { useFoundFlights } from '../hooks/queries/useFoundFlights';
 import { useCloseOnLeave } from '../hooks/useCloseOnLeave';
 import { useFindDay } from '../hooks/useFindDay';
 import { useTier } from '../hooks/useTier';
-import { GUTTER } from '../theme/metrics';
 
 const MIN_CODE_LENGTH = 2;
 
@@ -68,11 +68,7 @@ export function FindScreen() {
 
   return (
     <Screen title={t('title')}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        automaticallyAdjustKeyboardInsets
-        contentContainerStyle={styles.content}
-      >
+      <SectionScroll>
         <View style={styles.form}>
           <SearchField
             label={t('field')}
@@ -106,7 +102,7 @@ export function FindScreen() {
             onPress={() => setPicker('airport')}
           />
         </RowGroup>
-      </ScrollView>
+      </SectionScroll>
       {picker === 'date' && (
         <DatePicker
           value={day}
@@ -129,6 +125,5 @@ export function FindScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 20, paddingHorizontal: GUTTER, paddingBottom: 24 },
   form: { gap: 12 },
 });

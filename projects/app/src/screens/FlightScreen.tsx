@@ -4,7 +4,7 @@ import { useFlight } from '../hooks/queries/useFlight';
 import type { StackScreenProps } from '../navigation/types';
 
 export function FlightScreen({ route }: StackScreenProps<'Flight'>) {
-  const { record, refusal, unreachable } = useFlight(route.params.flightId);
+  const { record, origin, refusal, unreachable } = useFlight(route.params.flightId);
   if (!record) return <NoFlight refusal={refusal} unreachable={unreachable} />;
-  return <FlightDetail record={record} unreachable={unreachable} />;
+  return <FlightDetail record={record} origin={origin} unreachable={unreachable} />;
 }

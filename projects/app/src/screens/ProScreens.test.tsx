@@ -41,11 +41,21 @@ describe('the paywall', () => {
     const { billing, store } = await renderScreen(ProOfferScreen, { device: { storePort } });
     await buy();
     await screen.findByText(/Your purchase is safe/);
+    expect(screen.getByRole('button', { name: /^Subscribe/ })).toBeDisabled();
 
     const requests = serveApi({ entitlement: () => PRO_ENTITLEMENT });
     await act(() => billing.getEntitlement());
     expect(requests[0].input).toEqual({ receipt });
     expect(store.getState().entitlement).toMatchObject({ cached: { pro: true }, unsentReceipt: null });
+    expect(screen.getByRole('alert')).toHaveTextContent('Welcome to Pro.');
+  });
+
+  it('goes back one screen at a double tap', async () => {
+    const { currentRoute } = await renderScreen(ProOfferScreen, { beneath: ['Tabs', 'Credits'] });
+    await screen.findByText(/Purchases are not available/);
+    const close = screen.getByLabelText('Close');
+    act(() => [1, 2].forEach(() => fireEvent.press(close)));
+    expect(currentRoute().name).toBe('Credits');
   });
 
   it('takes the word of the server, not of the store', async () => {

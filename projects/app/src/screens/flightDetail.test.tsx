@@ -1,14 +1,23 @@
-import { toTrackRow } from '@oddtrack/shared';
+import { DAY_S, toTrackRow } from '@oddtrack/shared';
 import { SAMPLE_TIME, sampleEvent, sampleFlight } from '@oddtrack/shared/test-utils/samples';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { openBrowserAsync } from 'expo-web-browser';
 import { useServices } from '../context/ServicesContext';
 import { rememberTappedEvent } from '../hooks/queries/tappedEvent';
+import { entitlementChecked } from '../store/entitlement';
 import { flightSaved } from '../store/savedFlights';
 import { settingsChanged } from '../store/settings';
-import { FREE_ENTITLEMENT, refusal, renderScreen, serveApi, startServices } from '../test-utils/renderScreen';
+import {
+  FREE_ENTITLEMENT,
+  never,
+  pass,
+  refusal,
+  renderScreen,
+  serveApi,
+  startServices,
+} from '../test-utils/renderScreen';
 import { straightTrack } from '../test-utils/tracks';
 import { EventScreen } from './EventScreen';
 import { FlightScreen } from './FlightScreen';
@@ -30,7 +39,6 @@ const PHOTO = {
   linkUrl: 'https://photos.test/1',
 };
 
-const never = () => new Promise(() => {});
 const serve = (handlers) =>
   serveApi({
     flight: () => RECORD,
@@ -41,11 +49,7 @@ const serve = (handlers) =>
 const openEvent = (options) => renderScreen(EventScreen, { params: { eventId: EVENT.id }, ...options });
 const openFlight = (options) =>
   renderScreen(FlightScreen, { params: { flightId: RECORD.flight.id }, ...options });
-const pass = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 const savedIds = (store) => store.getState().savedFlights.recent.map(({ flightId }) => flightId);
-
-beforeAll(() => jest.useFakeTimers({ advanceTimers: true }));
-afterAll(() => jest.useRealTimers());
 
 it('reads out the event’s moment in the user’s units, and steps for a screen reader', async () => {
   serve();
@@ -90,6 +94,17 @@ it('asks only for new points, picks a lost flight up again, and stops at the lan
 
   const asked = requests.filter(({ name }) => name === 'flight').map(({ input }) => input.after);
   expect(asked).toEqual([undefined, ...[9, 9, 49].map((index) => String(ROWS[index][0]))]);
+});
+
+it('confirms an open provisional event, even after the landing', async () => {
+  const states = ['provisional', 'confirmed'];
+  serve({ flight: () => ({ ...RECORD, events: [{ ...EVENT, state: states.shift() }] }) });
+  await openEvent();
+  await screen.findByText('Not yet confirmed');
+
+  await pass(31);
+  expect(await screen.findByText(EVENT.headline)).toBeOnTheScreen();
+  expect(screen.queryByText('Not yet confirmed')).toBeNull();
 });
 
 describe('the photo', () => {
@@ -171,6 +186,21 @@ describe('saved flights', () => {
     });
     expect(await screen.findByText('Offline, showing saved results')).toBeOnTheScreen();
     expect(screen.getByText('No unusual event')).toBeOnTheScreen();
+  });
+
+  it('stay shut offline when they are beyond the window of a Pro that has ended', async () => {
+    serveApi({});
+    const ended = entitlementChecked({ ...FREE_ENTITLEMENT, checkedAt: SAMPLE_TIME + 5 * DAY_S });
+    await openFlight({ actions: [flightSaved(RECORD), ended] });
+    expect(await screen.findByText('Can’t reach Oddtrack')).toBeOnTheScreen();
+  });
+
+  it('are not called live while the server is slow', async () => {
+    serve({ flight: never });
+    await openEvent({ actions: [flightSaved({ ...RECORD, flight: sampleFlight({ status: 'airborne' }) })] });
+    expect(screen.getByTestId('scrubber')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+    expect(screen.queryByText('Live')).toBeNull();
   });
 
   it('go once the server refuses them', async () => {

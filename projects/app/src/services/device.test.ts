@@ -13,6 +13,7 @@ jest.useFakeTimers();
 
 const FIX = { coords: { latitude: 51.5, longitude: -0.5 } };
 const FOUND = { status: 'found', position: { lat: 51.5, lon: -0.5 } };
+const INSTALL = { id: '7b0c2f0e-5d1a-4c3b-9e57-0a1b2c3d4e5f', secret: 'ab'.repeat(32) };
 const never = () => new Promise(() => {});
 const fail = () => Promise.reject(new Error('No signal'));
 
@@ -38,13 +39,23 @@ it.each([
 });
 
 it('reads the keychain again after a refusal, and never replaces what it could not read', async () => {
-  const get = jest.fn().mockRejectedValueOnce(new Error('Locked')).mockResolvedValue('id secret');
+  const get = jest
+    .fn()
+    .mockRejectedValueOnce(new Error('Locked'))
+    .mockResolvedValue(`${INSTALL.id} ${INSTALL.secret}`);
   const set = jest.fn();
   const getInstall = installIn({ get, set });
 
   await expect(getInstall()).rejects.toThrow('Locked');
-  expect(await getInstall()).toEqual({ id: 'id', secret: 'secret' });
+  expect(await getInstall()).toEqual(INSTALL);
   await getInstall();
   expect(get).toHaveBeenCalledTimes(2);
   expect(set).not.toHaveBeenCalled();
+});
+
+it('replaces a damaged install', async () => {
+  const set = jest.fn();
+  const { id, secret } = await installIn({ get: async () => `${INSTALL.id} abc`, set })();
+  expect(secret).toHaveLength(64);
+  expect(set).toHaveBeenCalledWith(expect.any(String), `${id} ${secret}`);
 });

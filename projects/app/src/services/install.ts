@@ -1,3 +1,4 @@
+import { installSchema } from '@oddtrack/shared';
 import { getRandomBytes, randomUUID } from 'expo-crypto';
 
 const VAULT_KEY = 'oddtrack.install';
@@ -27,7 +28,9 @@ export function installIn(vault: Vault): () => Promise<Install> {
 
 async function loadInstall(vault: Vault): Promise<Install> {
   const [id, secret] = (await vault.get(VAULT_KEY))?.split(' ') ?? [];
-  if (id && secret) return { id, secret };
+  // The server would refuse every request of a damaged pair, so a new one takes its place.
+  const stored = installSchema.safeParse({ id, secret });
+  if (stored.success) return stored.data;
 
   const hexDigits = Array.from(getRandomBytes(SECRET_BYTES), (byte) => byte.toString(16).padStart(2, '0'));
   const install = { id: randomUUID(), secret: hexDigits.join('') };

@@ -3,6 +3,7 @@ import {
   HOUR_S,
   receiptSchema,
   type Entitlement,
+  type FlightEvent,
   type Receipt,
   type Tier,
 } from '@oddtrack/shared';
@@ -38,4 +39,8 @@ export const entitlement = persisted(slice, { version: 1, schema });
 export function tierOf(cached: Entitlement | null, nowS: number): Tier {
   // The distance counts both ways, so that turning the clock far back buys nothing.
   return cached?.pro && Math.abs(nowS - cached.checkedAt) <= TRUSTED_FOR_S ? 'pro' : 'free';
+}
+
+export function isOpenTo(tier: Tier, { state }: FlightEvent): boolean {
+  return tier === 'pro' || state === 'confirmed';
 }

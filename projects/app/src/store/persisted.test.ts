@@ -22,7 +22,7 @@ it('brings settings, filters and the feed back after a restart', async () => {
   const first = await startServices();
   first.store.dispatch(settingsChanged({ homeAirport, units }));
   first.store.dispatch(filtersChanged({ ruleIds: ['hold'] }));
-  first.store.dispatch(feedPageSaved({ filterKey: 'all', savedAt: NOW_S, events: [sampleEvent('hold')] }));
+  first.store.dispatch(feedPageSaved({ filterKey: 'all', events: [sampleEvent('hold')] }));
   await first.persistor.flush();
 
   expect(await stateAfterLaunch()).toEqual(first.store.getState());

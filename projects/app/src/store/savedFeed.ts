@@ -6,7 +6,6 @@ import { persisted } from './persisted';
 const pageSchema = z.object({
   /** The filters that the page answers. It holds no position of the user's. */
   filterKey: z.string(),
-  savedAt: z.number(),
   events: z.array(eventSchema),
 });
 

@@ -24,6 +24,15 @@ export const PRO_ENTITLEMENT = {
 };
 export const FREE_ENTITLEMENT = { pro: false, plan: null, expiresAt: null, checkedAt: NOW_S, token: null };
 
+export const pageOf = (events, rest) => ({
+  events,
+  nextCursor: null,
+  freshness: { lastDataAt: NOW_S, stale: false },
+  ...rest,
+});
+/** Needs fake timers. */
+export const pass = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+export const never = () => new Promise(() => {});
 export const refusal = (code) => ({ error: { code, message: code } });
 
 /** Answers the app's requests from `handlers`, by endpoint name. A missing or throwing handler is a failed connection. */
@@ -90,7 +99,9 @@ const Stack = createNativeStackNavigator();
 const Elsewhere = () => null;
 
 /** Shows one screen on real services. `actions` set the stored state first, and `currentRoute` tells where a tap led. */
-export async function renderScreen(Screen, { params, device, actions = [] } = {}) {
+export async function renderScreen(Screen, { params, device, actions = [], beneath = ['Tabs'] } = {}) {
+  // On real timers, a list would render its next batch at moments that no test is waiting for.
+  jest.useFakeTimers();
   const services = await startServices(device);
   for (const action of actions) services.store.dispatch(action);
   const navigation = createNavigationContainerRef();
@@ -99,7 +110,7 @@ export async function renderScreen(Screen, { params, device, actions = [] } = {}
       <ServicesProvider services={services}>
         <NavigationContainer
           ref={navigation}
-          initialState={{ routes: [{ name: 'Tabs' }, { name: 'Subject', params }] }}
+          initialState={{ routes: [...beneath.map((name) => ({ name })), { name: 'Subject', params }] }}
         >
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Subject" component={Screen} />

@@ -29,6 +29,7 @@ describe.each(Object.entries(PALETTES))('%s palette', (_scheme, colors) => {
   );
 
   it('keeps text readable on filled controls', () => {
+    expect(contrastOf(warning, colors.warningWash)).toBeGreaterThanOrEqual(4.5);
     expect(contrastOf(colors.onAccent, accent)).toBeGreaterThanOrEqual(4.5);
     for (const end of BRAND_GRADIENT) expect(contrastOf(colors.onBrand, end)).toBeGreaterThanOrEqual(4.5);
   });

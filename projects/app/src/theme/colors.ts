@@ -14,6 +14,8 @@ const light = {
   pro: '#A81570',
   live: '#0A6E3C',
   warning: '#8A4F00',
+  /** A tint of the brown that warnings are written in would be mud. */
+  warningWash: '#FFEFCC',
   danger: '#BA1A26',
   family: {
     emergency: '#BA1A26',
@@ -41,6 +43,7 @@ const dark: Palette = {
   pro: '#FF86C8',
   live: '#4ADE8F',
   warning: '#FFC266',
+  warningWash: '#33270F',
   danger: '#FF8585',
   family: {
     emergency: '#FF8585',
@@ -62,4 +65,8 @@ export type Tone =
 /** A wash of a colour, faint enough for text of that colour to sit on. */
 export function tint(color: string): string {
   return `${color}1F`;
+}
+
+export function washOf(colors: Palette, tone: Tone): string {
+  return tone === 'warning' ? colors.warningWash : tint(colors[tone]);
 }

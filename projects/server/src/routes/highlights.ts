@@ -3,6 +3,7 @@ import { AIRPORT_LOG_SPAN_S } from '../events/airportLog';
 import { pickHighlights, rankEvents } from '../events/highlights';
 import { EVERY_EVENT } from '../events/selection';
 import { createBriefCache } from '../lib/briefCache';
+import { freshnessOf } from '../lib/freshness';
 import { route, type RouteFactory } from './route';
 
 export const highlightsRoute: RouteFactory = (services, readers) => {
@@ -25,6 +26,7 @@ export const highlightsRoute: RouteFactory = (services, readers) => {
       picks.map(({ entry }) => entry),
     );
     return {
+      freshness: freshnessOf(await readers.ingestStatus(nowS), nowS),
       highlights: picks.flatMap(({ entry, reason }) => {
         const event = events.find(({ id }) => id === entry.id);
         return event ? [{ event, reason }] : [];

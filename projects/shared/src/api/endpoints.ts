@@ -67,7 +67,7 @@ export const ENDPOINTS = {
     method: 'post',
     path: '/highlights',
     request: z.object({ filter }),
-    response: z.object({ highlights: z.array(highlightSchema) }),
+    response: z.object({ highlights: z.array(highlightSchema), freshness: freshnessSchema }),
   },
   event: {
     method: 'get',

@@ -13,6 +13,7 @@ import { useColors } from '../../theme/useTheme';
 import { TimeAgo } from '../event/TimeAgo';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
+import { DottedLine } from '../ui/DottedLine';
 import { Text } from '../ui/Text';
 
 interface Props {
@@ -59,9 +60,7 @@ export const ActivityRow = memo(function ActivityRow({ event, outdated, clock }:
             )}
           </View>
         </View>
-        <Text variant="caption" tone="muted">
-          {details?.filter(Boolean).join(' · ')}
-        </Text>
+        {details && <DottedLine text={details.filter(Boolean).join(' · ')} />}
       </View>
     </Card>
   );

@@ -1,7 +1,7 @@
 import type { AirportActivity } from '@oddtrack/shared';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useWidth } from '../../hooks/useWidth';
+import { useSize } from '../../hooks/useSize';
 import { ACTIVITY_KINDS, totalOf } from '../../lib/activitySummary';
 import type { AirportClock } from '../../lib/airportClock';
 import { Card } from '../ui/Card';
@@ -13,7 +13,7 @@ import { useKindColors } from './useKindColors';
 export function DayChart({ hours, clock }: { hours: AirportActivity['hours']; clock: AirportClock }) {
   const { t } = useTranslation('airport');
   const fills = useKindColors();
-  const [width, onLayout] = useWidth();
+  const [{ width }, onLayout] = useSize();
   const count = Math.max(0, ...hours.map(totalOf));
   const peak = hours.find((hour) => count > 0 && totalOf(hour) === count);
   if (!peak) {

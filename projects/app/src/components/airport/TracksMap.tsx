@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
-import { useWidth } from '../../hooks/useWidth';
+import { useSize } from '../../hooks/useSize';
 import { airportCode } from '../../lib/flightNames';
 import { RADIUS } from '../../theme/metrics';
 import { themedStyles, useColors } from '../../theme/useTheme';
@@ -27,7 +27,7 @@ export function TracksMap({
   const { MapView } = useServices();
   const styles = useStyles();
   const colors = useColors();
-  const [width, onLayout] = useWidth();
+  const [{ width }, onLayout] = useSize();
   const scene = useMemo(() => {
     const flown = tracks.map(({ eventId, track }) => ({ eventId, points: track.map(fromTrackRow) }));
     const { icao, name, lat, lon } = airport;

@@ -1,4 +1,5 @@
 import type { FlightEvent } from '@oddtrack/shared';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWording } from '../../hooks/useWording';
@@ -8,7 +9,11 @@ import { Badge } from '../ui/Badge';
 import { Text } from '../ui/Text';
 
 /** The event's family, and whatever qualifies it. */
-export function EventBadges({ event, live }: { event: FlightEvent; live: boolean }) {
+export function EventBadges({
+  event,
+  live,
+  children,
+}: PropsWithChildren<{ event: FlightEvent; live: boolean }>) {
   const { t } = useTranslation();
   const wording = useWording();
   const colors = useColors();
@@ -23,6 +28,7 @@ export function EventBadges({ event, live }: { event: FlightEvent; live: boolean
         live && <Badge tone="live" label={t('badge.live')} />
       )}
       {event.routineReason !== null && <Badge label={t('badge.routine')} />}
+      {children}
     </View>
   );
 }

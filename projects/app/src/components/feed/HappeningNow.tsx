@@ -1,8 +1,10 @@
 import type { EventFilter } from '@oddtrack/shared';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useHappening } from '../../hooks/queries/useHappening';
 import { useIsUnreachable } from '../../hooks/queries/useIsUnreachable';
+import { useSize } from '../../hooks/useSize';
 import { GUTTER } from '../../theme/metrics';
 import { EventCard } from '../event/EventCard';
 import { Badge } from '../ui/Badge';
@@ -21,10 +23,11 @@ export function HappeningNow({ filter, inView }: { filter: EventFilter | null; i
   const query = useHappening(filter, inView);
   const unreachable = useIsUnreachable(query);
   const events = unreachable ? [] : query.data?.events;
-  const width = useWindowDimensions().width - 2 * GUTTER - (events?.length === 1 ? 0 : PEEK);
+  const [row, onLayout] = useSize({ width: useSafeAreaFrame().width - 2 * GUTTER, height: 0 });
+  const width = row.width - (events?.length === 1 ? 0 : PEEK);
 
   return (
-    <View testID="happening-now" style={styles.block}>
+    <View testID="happening-now" onLayout={onLayout} style={styles.block}>
       <Section title={t('happening.title')} accessory={<Badge tone="pro" label={t('common:badge.pro')} />}>
         {events?.length ? (
           <ScrollView

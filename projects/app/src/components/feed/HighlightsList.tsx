@@ -11,16 +11,16 @@ import { FeedPlaceholder } from './FeedPlaceholder';
 
 export function HighlightsList({ filter, ref }: { filter: EventFilter | null; ref: Ref<CardListHandle> }) {
   const { t } = useTranslation('feed');
-  const { highlights, unreachable, refresh } = useHighlights(filter);
+  const { highlights, freshness, unreachable, refresh } = useHighlights(filter);
   return (
     <>
-      {highlights && <ConnectionBanner pinned unreachable={unreachable} />}
+      {highlights && <ConnectionBanner pinned unreachable={unreachable} freshness={freshness} />}
       <CardList
         ref={ref}
         data={highlights}
         keyExtractor={({ event }) => event.id}
         renderItem={({ item }) => (
-          <EventCard event={item.event} reason={item.reason} outdated={unreachable} />
+          <EventCard event={item.event} reason={item.reason} outdated={unreachable || freshness?.stale} />
         )}
         ListHeaderComponent={
           highlights?.length ? (
@@ -38,4 +38,4 @@ export function HighlightsList({ filter, ref }: { filter: EventFilter | null; re
   );
 }
 
-const styles = StyleSheet.create({ intro: { paddingBottom: 10 } });
+const styles = StyleSheet.create({ intro: { paddingTop: 2, paddingBottom: 10 } });

@@ -1,8 +1,9 @@
 import { useEffect, useState, type Ref } from 'react';
 import { useDispatch } from 'react-redux';
-import { useFeed } from '../../hooks/queries/useFeed';
 import type { FilterInForce } from '../../hooks/useEventFilter';
+import { useFeed } from '../../hooks/useFeed';
 import { useTier } from '../../hooks/useTier';
+import { listingTime } from '../../lib/cardStory';
 import { feedSeen } from '../../store/savedFeed';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { EventCard } from '../event/EventCard';
@@ -25,28 +26,27 @@ export function LatestList({ filters, leftOffAt, ref }: Props) {
   const tier = useTier();
   const [atTop, setAtTop] = useState(true);
   const feed = useFeed(filters, atTop);
-  const { events, unreachable, freshness } = feed;
+  const { events, answered, unreachable, freshness, outdated } = feed;
 
-  const newestAt = events?.[0]?.confirmedAt;
+  const newestAt = events[0]?.confirmedAt;
   useEffect(() => {
     if (newestAt && atTop) dispatch(feedSeen(newestAt));
   }, [dispatch, newestAt, atTop]);
 
-  const firstSeenIndex = events?.findIndex(
-    ({ confirmedAt }) => (confirmedAt ?? 0) <= (leftOffAt ?? Infinity),
-  );
-  const outdated = feed.isSaved || unreachable || freshness?.stale;
-  const reachesServer = Boolean(events?.length) && !feed.isSaved && !unreachable;
+  const firstSeenIndex = events.findIndex((event) => listingTime(event) <= (leftOffAt ?? Infinity));
+  const reachesServer = events.length > 0 && answered && !unreachable;
 
   function followScroll(offsetY: number) {
     const nowAtTop = offsetY < TOP_ZONE;
-    if (nowAtTop && !atTop && !unreachable) feed.dropLaterPages();
+    if (nowAtTop && !atTop) feed.dropLaterPages();
     setAtTop(nowAtTop);
   }
 
   return (
     <>
-      {events && <ConnectionBanner pinned unreachable={unreachable} freshness={freshness} />}
+      {(answered || events.length > 0) && (
+        <ConnectionBanner pinned unreachable={unreachable} freshness={freshness} />
+      )}
       <CardList
         ref={ref}
         data={events}
@@ -58,11 +58,7 @@ export function LatestList({ filters, leftOffAt, ref }: Props) {
         )}
         ListHeaderComponent={tier === 'pro' ? <HappeningNow filter={filters.filter} inView={atTop} /> : null}
         ListEmptyComponent={
-          <FeedPlaceholder
-            filter={filters.filter}
-            answered={events !== undefined}
-            unreachable={unreachable}
-          />
+          <FeedPlaceholder filter={filters.filter} answered={answered} unreachable={unreachable} />
         }
         ListFooterComponent={!reachesServer ? null : feed.hasMore ? <Spinner size="small" /> : <EndMark />}
         onRefresh={feed.refresh}

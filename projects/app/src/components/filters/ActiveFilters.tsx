@@ -17,8 +17,14 @@ import { FAMILY_ICONS } from '../../theme/familyIcons';
 import { GUTTER } from '../../theme/metrics';
 import { Chip } from '../ui/Chip';
 
+interface Props {
+  prefs: FilterPrefs;
+  /** False above a list that never holds routine events. */
+  withRoutine: boolean;
+}
+
 /** A chip for each filter in force. A tap takes it away. */
-export function ActiveFilters({ prefs }: { prefs: FilterPrefs }) {
+export function ActiveFilters({ prefs, withRoutine }: Props) {
   const { t } = useTranslation('filters');
   const dispatch = useDispatch();
   const wording = useWording();
@@ -67,9 +73,10 @@ export function ActiveFilters({ prefs }: { prefs: FilterPrefs }) {
       {categories.map((category) =>
         chip(Plane, wording.categoryName(category), { categories: toggled(categories, category) }),
       )}
-      {chip(includeRoutine ? Eye : EyeOff, t(includeRoutine ? 'routine.shown' : 'routine.hidden'), {
-        includeRoutine: !includeRoutine,
-      })}
+      {withRoutine &&
+        chip(includeRoutine ? Eye : EyeOff, t(includeRoutine ? 'routine.shown' : 'routine.hidden'), {
+          includeRoutine: !includeRoutine,
+        })}
     </ScrollView>
   );
 }

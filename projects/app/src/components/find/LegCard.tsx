@@ -6,12 +6,13 @@ import Svg, { Line } from 'react-native-svg';
 import { useWording } from '../../hooks/useWording';
 import { calendarDay } from '../../lib/clockTime';
 import { identityLine, typeOf } from '../../lib/flightNames';
-import { endOfLeg, startOfLeg } from '../../lib/legEnds';
+import { endOfLeg, legDurationS, startOfLeg } from '../../lib/legEnds';
 import { GUTTER } from '../../theme/metrics';
 import { themedStyles, useColors } from '../../theme/useTheme';
 import { AircraftSilhouette } from '../aircraft/AircraftSilhouette';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
+import { DottedLine } from '../ui/DottedLine';
 import { Text } from '../ui/Text';
 import { LegEndColumn } from './LegEndColumn';
 
@@ -24,8 +25,8 @@ export function LegCard({ flight, outdated }: { flight: Flight; outdated: boolea
   const colors = useColors();
   const wording = useWording();
   const navigation = useNavigation();
-  const { aircraft, flightNumber, firstSeen, lastSeen } = flight;
-  const seenWhole = flight.origin !== null && flight.status === 'landed';
+  const { aircraft, flightNumber, firstSeen } = flight;
+  const durationS = legDurationS(flight);
   const [name, ...details] = [
     [flightNumber, aircraft.operator].filter(Boolean).join(' · '),
     identityLine(flight),
@@ -45,9 +46,9 @@ export function LegCard({ flight, outdated }: { flight: Flight; outdated: boolea
             <AircraftSilhouette silhouette={aircraft.silhouette} size={32} color={colors.accent} />
           </View>
           {flight.status === 'airborne' && !outdated && <Badge tone="live" label={t('badge.live')} />}
-          {seenWhole && (
+          {durationS !== null && (
             <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.2}>
-              {wording.duration(lastSeen - firstSeen)}
+              {wording.duration(durationS)}
             </Text>
           )}
         </View>
@@ -63,11 +64,7 @@ export function LegCard({ flight, outdated }: { flight: Flight; outdated: boolea
             {calendarDay(firstSeen)}
           </Text>
         </View>
-        {details.length > 0 && (
-          <Text variant="caption" tone="muted">
-            {details.join(' · ')}
-          </Text>
-        )}
+        {details.length > 0 && <DottedLine text={details.join(' · ')} />}
       </View>
     </Card>
   );

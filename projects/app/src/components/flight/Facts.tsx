@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWording } from '../../hooks/useWording';
 import { operatorAndType } from '../../lib/flightNames';
+import { DottedLine } from '../ui/DottedLine';
 import { Text } from '../ui/Text';
 import { AircraftPhoto } from './AircraftPhoto';
 
@@ -25,9 +26,7 @@ export function Facts({ flight, event }: { flight: Flight; event: FlightEvent | 
             </Text>
           </View>
         )}
-        <Text variant="caption" tone="muted" numberOfLines={2}>
-          {operatorAndType(flight)}
-        </Text>
+        <DottedLine text={operatorAndType(flight)} />
       </View>
       <AircraftPhoto aircraft={flight.aircraft} />
     </View>

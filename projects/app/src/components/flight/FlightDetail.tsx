@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { FlightRecord } from '../../hooks/queries/useFlight';
 import { useReplay } from '../../hooks/useReplay';
+import { useSize } from '../../hooks/useSize';
 import { useWording } from '../../hooks/useWording';
 import { shareText } from '../../lib/shareText';
 import { themedStyles } from '../../theme/useTheme';
@@ -17,24 +19,26 @@ interface Props {
   record: FlightRecord;
   /** The event to open on. Without one, the whole flight shows. */
   eventId?: string;
-  /** The record was made from a card, and has no track yet. */
-  isPreview?: boolean;
+  /** A record made from a card has no track yet. */
+  origin: 'server' | 'saved' | 'card';
   unreachable: boolean;
 }
 
-export function FlightDetail({ record, eventId, isPreview = false, unreachable }: Props) {
+export function FlightDetail({ record, eventId, origin, unreachable }: Props) {
   const styles = useStyles();
   const wording = useWording();
-  const screen = useSafeAreaFrame();
+  const [screen, onLayout] = useSize(useSafeAreaFrame());
   const topBarBottom = useSafeAreaInsets().top + TOP_BAR_HEIGHT;
   const stops = useSheetStops(screen.height, topBarBottom);
   const replay = useReplay(record, eventId);
   const { flight, sources } = record;
   const topHeight = topBarBottom + (unreachable ? BANNER_ROOM : 0);
+  // A sheet that is first laid out beneath another screen comes to rest at the wrong stop.
+  const mayLayOut = useIsFocused() || stops.isMeasured;
   const awaited = unreachable ? 'unreachable' : 'loading';
 
   return (
-    <View testID="flight-detail" style={styles.screen}>
+    <View testID="flight-detail" onLayout={onLayout} style={styles.screen}>
       {stops.isMeasured && (
         <FlightMap
           replay={replay}
@@ -45,16 +49,19 @@ export function FlightDetail({ record, eventId, isPreview = false, unreachable }
       <TopBar
         replay={replay}
         unreachable={unreachable}
+        isUpdating={origin === 'saved' && !unreachable}
         composeShareText={() => shareText({ flight, event: replay.event, sources }, wording)}
       />
-      <FlightSheet
-        replay={replay}
-        sources={sources}
-        trackStatus={isPreview ? awaited : 'loaded'}
-        live={flight.status === 'airborne' && !unreachable}
-        screen={screen}
-        stops={stops}
-      />
+      {mayLayOut && (
+        <FlightSheet
+          replay={replay}
+          sources={sources}
+          trackStatus={origin === 'card' ? awaited : 'loaded'}
+          live={flight.status === 'airborne' && origin !== 'saved' && !unreachable}
+          screen={screen}
+          stops={stops}
+        />
+      )}
     </View>
   );
 }

@@ -8,9 +8,9 @@ import { useDeferredValue, useRef } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Replay } from '../../hooks/useReplay';
+import type { Size } from '../../lib/boxes';
 import { GUTTER } from '../../theme/metrics';
 import { themedStyles } from '../../theme/useTheme';
-import type { ViewSize } from '../map/framing';
 import { Evidence } from './Evidence';
 import { Facts } from './Facts';
 import { Headline } from './Headline';
@@ -28,7 +28,7 @@ interface Props {
   sources: SourceCredit[];
   trackStatus: TrackStatus;
   live: boolean;
-  screen: ViewSize;
+  screen: Size;
   stops: SheetStops;
 }
 

@@ -2,6 +2,7 @@ import type { Flight, FlightEvent } from '@oddtrack/shared';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWording } from '../../hooks/useWording';
+import { listingTime } from '../../lib/cardStory';
 import { identityLine } from '../../lib/flightNames';
 import { routeLine } from '../../lib/routeLine';
 import { FONT } from '../../theme/typography';
@@ -29,7 +30,9 @@ export function Headline({ flight, event, live }: Props) {
     <View style={styles.headline}>
       {event ? (
         <View style={styles.topLine}>
-          <EventBadges event={event} live={live} />
+          <EventBadges event={event} live={live}>
+            {!live && <TimeAgo epochS={listingTime(event)} />}
+          </EventBadges>
           <Text variant="caption" tone="muted" style={styles.names}>
             {identityLine(flight)}
           </Text>

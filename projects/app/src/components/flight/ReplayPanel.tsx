@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Replay } from '../../hooks/useReplay';
+import type { Size } from '../../lib/boxes';
 import { GUTTER, RADIUS } from '../../theme/metrics';
 import { themedStyles } from '../../theme/useTheme';
-import type { ViewSize } from '../map/framing';
 import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 import { PlayControls } from './PlayControls';
@@ -13,13 +13,13 @@ import { Scrubber } from './Scrubber';
 const SCRUBBER_SHARE_OF_SCREEN = 0.1;
 const MIN_SCRUBBER_HEIGHT = 64;
 /** The readouts and the controls. A track that is on its way has the same room kept for it, so that nothing jumps. */
-const HEIGHT_AROUND_SCRUBBER = 89;
+const HEIGHT_AROUND_SCRUBBER = 95;
 
 export type TrackStatus = 'loaded' | 'loading' | 'unreachable';
 
 interface Props {
   replay: Replay;
-  screen: ViewSize;
+  screen: Size;
   status: TrackStatus;
 }
 
@@ -51,7 +51,7 @@ export function ReplayPanel({ replay, screen, status }: Props) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  panel: { gap: 4, marginTop: 8 },
+  panel: { gap: 7, marginTop: 12 },
   empty: {
     justifyContent: 'center',
     padding: GUTTER,

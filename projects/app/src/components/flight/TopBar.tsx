@@ -12,6 +12,7 @@ import { Banner } from '../ui/Banner';
 import { IconButton } from '../ui/IconButton';
 import { BackButton } from '../ui/Screen';
 import { Segmented } from '../ui/Segmented';
+import { Spinner } from '../ui/Spinner';
 
 const SCOPES = ['event', 'flight'] as const;
 export const TOP_BAR_HEIGHT = GUTTER + MIN_TARGET;
@@ -19,10 +20,12 @@ export const TOP_BAR_HEIGHT = GUTTER + MIN_TARGET;
 interface Props {
   replay: Replay;
   unreachable: boolean;
+  /** A saved copy is showing while the server is asked. */
+  isUpdating: boolean;
   composeShareText: () => string;
 }
 
-export function TopBar({ replay, unreachable, composeShareText }: Props) {
+export function TopBar({ replay, unreachable, isUpdating, composeShareText }: Props) {
   const { t } = useTranslation('flight');
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -43,11 +46,21 @@ export function TopBar({ replay, unreachable, composeShareText }: Props) {
             options={SCOPES.map((value) => ({ value, label: t(`scope.${value}`) }))}
             value={replay.scope}
             onChange={replay.changeScope}
+            maxTextScale={1.15}
             style={styles.scope}
           />
         )}
-        <IconButton icon={Share} label={t('share.action')} onPress={() => sharing.mutate()} />
+        <IconButton
+          icon={Share}
+          label={t('share.action')}
+          onPress={() => sharing.isPending || sharing.mutate()}
+        />
       </View>
+      {isUpdating && (
+        <View style={styles.updating}>
+          <Spinner size="inline" />
+        </View>
+      )}
       {unreachable && (
         <View style={styles.backing}>
           <ConnectionBanner unreachable live={replay.flight.status === 'airborne'} />
@@ -66,6 +79,7 @@ const useStyles = themedStyles((colors) => ({
   overlay: { position: 'absolute', left: 0, right: 0, padding: GUTTER, gap: 8, pointerEvents: 'box-none' },
   bar: { flexDirection: 'row', justifyContent: 'space-between', gap: 10, pointerEvents: 'box-none' },
   scope: { flex: 1, maxWidth: 220, boxShadow: `0 0 0 1px ${colors.border}` },
+  updating: { alignSelf: 'center', padding: 8, borderRadius: RADIUS.pill, backgroundColor: colors.card },
   // A banner is a faint wash, which needs a plain ground under it.
   backing: { borderRadius: RADIUS.field, backgroundColor: colors.card },
 }));

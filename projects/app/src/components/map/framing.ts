@@ -1,11 +1,7 @@
 import { KM_PER_DEG, RAD_PER_DEG, wrapDeg, type LatLon } from '@oddtrack/shared';
+import type { Size } from '../../lib/boxes';
 import { latAt, northingOf } from './mercator';
 import type { MapFrame } from './scene';
-
-export interface ViewSize {
-  width: number;
-  height: number;
-}
 
 export interface Insets {
   top: number;
@@ -22,7 +18,7 @@ const MAX_WIDTH_DEG = 355;
 const MIN_ROOM = 40;
 
 /** The closest frame that shows every point clear of the insets, the short way round the world. */
-export function frameAround(points: LatLon[], view: ViewSize, insets: Insets): MapFrame {
+export function frameAround(points: LatLon[], view: Size, insets: Insets): MapFrame {
   if (points.length === 0) return frameCentredOn({ lat: 0, lon: 0 }, MAX_WIDTH_DEG, view, insets);
   const { west, widthDeg } = narrowestLonRange(points);
   const north = northingOf(points.reduce((most, { lat }) => Math.max(most, lat), -90));
@@ -38,7 +34,7 @@ export function frameAround(points: LatLon[], view: ViewSize, insets: Insets): M
 }
 
 /** The frame of a given width that has `point` midway between the insets. */
-export function frameCentredOn(point: LatLon, lonSpanDeg: number, view: ViewSize, insets: Insets): MapFrame {
+export function frameCentredOn(point: LatLon, lonSpanDeg: number, view: Size, insets: Insets): MapFrame {
   const degPerPoint = lonSpanDeg / Math.max(1, view.width);
   const northing = northingOf(point.lat) + ((insets.top - insets.bottom) / 2) * degPerPoint;
   const halfHeight = (view.height / 2) * degPerPoint;
@@ -52,7 +48,7 @@ export function frameCentredOn(point: LatLon, lonSpanDeg: number, view: ViewSize
   };
 }
 
-export function isInFrame(point: LatLon, frame: MapFrame, view: ViewSize, insets: Insets): boolean {
+export function isInFrame(point: LatLon, frame: MapFrame, view: Size, insets: Insets): boolean {
   const pointsPerDeg = view.width / frame.lonSpanDeg;
   const x = view.width / 2 + wrapDeg(point.lon - frame.centre.lon) * pointsPerDeg;
   const y = view.height / 2 - (northingOf(point.lat) - northingOf(frame.centre.lat)) * pointsPerDeg;

@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
-import { grantsPro } from '../../hooks/queries/useBilling';
+import { grantsPro } from '../../services/billing/outcomes';
 import type { BillingOutcome } from '../../services/billing/types';
 import { Banner } from '../ui/Banner';
 

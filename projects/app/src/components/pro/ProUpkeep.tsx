@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useAlertSync } from '../../hooks/queries/useAlertSync';
-import { useEntitlementCheck } from '../../hooks/queries/useEntitlementCheck';
+import { useCheckOnStoreChange, useEntitlementCheck } from '../../hooks/queries/useEntitlementCheck';
 
 /** The paid tier's background work. It is mounted once navigation is ready, so that a tap that launched the app has somewhere to go. */
 export function ProUpkeep() {
   const { push } = useServices();
   const navigation = useNavigation();
   useEntitlementCheck();
+  useCheckOnStoreChange();
   useAlertSync();
   useEffect(
     () =>

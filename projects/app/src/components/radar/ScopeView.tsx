@@ -2,7 +2,7 @@ import { KM_PER_NM, RADAR_RINGS_NM, type LatLon } from '@oddtrack/shared';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { useWidth } from '../../hooks/useWidth';
+import { useSize } from '../../hooks/useSize';
 import { useWording } from '../../hooks/useWording';
 import { within, type Contact } from '../../lib/contacts';
 import { scopeFace } from '../../lib/scopeFace';
@@ -27,7 +27,7 @@ export function ScopeView({ centre, contacts, rangeNm, onRangeChange, footer }: 
   const { t } = useTranslation('radar');
   const styles = useStyles();
   const wording = useWording();
-  const [size, onLayout] = useWidth();
+  const [{ width: size }, onLayout] = useSize();
   const face = useMemo(() => (size > 0 ? scopeFace(size, rangeNm) : null), [size, rangeNm]);
   const plots = useMemo(
     () => (face ? plotContacts(contacts, face, wording.level) : []),

@@ -1,15 +1,16 @@
 import { StyleSheet, View } from 'react-native';
-import { tint, type Tone } from '../../theme/colors';
+import { washOf, type Tone } from '../../theme/colors';
 import { RADIUS } from '../../theme/metrics';
 import { useColors } from '../../theme/useTheme';
 import { Text } from './Text';
 
 export function Badge({ label, tone = 'muted' }: { label: string; tone?: Tone }) {
-  const color = useColors()[tone];
+  const colors = useColors();
+  const color = colors[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: tint(color) }]}>
+    <View style={[styles.badge, { backgroundColor: washOf(colors, tone) }]}>
       {tone === 'live' && <View style={[styles.dot, { backgroundColor: color }]} />}
-      <Text variant="badge" tone={tone}>
+      <Text variant="badge" tone={tone} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -18,6 +19,7 @@ export function Badge({ label, tone = 'muted' }: { label: string; tone?: Tone })
 
 const styles = StyleSheet.create({
   badge: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 5,
@@ -25,5 +27,6 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: RADIUS.pill,
   },
+  label: { flexShrink: 1 },
   dot: { width: 6, height: 6, borderRadius: 3 },
 });

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
-import { tint, type Tone } from '../../theme/colors';
+import { washOf, type Tone } from '../../theme/colors';
 import { GUTTER, RADIUS } from '../../theme/metrics';
 import { useColors } from '../../theme/useTheme';
 import { Text } from './Text';
@@ -14,13 +14,14 @@ interface Props {
 }
 
 export function Banner({ icon: Icon, message, tone = 'warning', pinned = false }: Props) {
-  const color = useColors()[tone];
+  const colors = useColors();
+  const color = colors[tone];
   return (
     <View
       accessible
       role="alert"
       aria-live="polite"
-      style={[styles.banner, { backgroundColor: tint(color) }, pinned && styles.pinned]}
+      style={[styles.banner, { backgroundColor: washOf(colors, tone) }, pinned && styles.pinned]}
     >
       <Icon size={16} color={color} />
       <Text variant="label" tone={tone} style={styles.message}>

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useGoBack } from '../../hooks/useGoBack';
 import { GUTTER } from '../../theme/metrics';
 import { themedStyles } from '../../theme/useTheme';
 import { IconButton } from './IconButton';
@@ -20,8 +20,13 @@ interface Props {
 
 export function Screen({ title, kind = 'tab', actions, children }: Props) {
   const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  // A sheet has insets of its own. Any other screen takes the window's, which are known from its first frame.
+  const Frame = kind === 'sheet' ? SafeAreaView : View;
+  const insets = kind !== 'sheet' && { paddingTop: top, paddingBottom: kind === 'pushed' ? bottom : 0 };
+
   return (
-    <SafeAreaView edges={kind === 'tab' ? ['top', 'left', 'right'] : undefined} style={styles.screen}>
+    <Frame style={[styles.screen, insets]}>
       <View style={styles.header}>
         {kind === 'pushed' && <BackButton />}
         <Text
@@ -38,14 +43,14 @@ export function Screen({ title, kind = 'tab', actions, children }: Props) {
       <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={styles.body}>
         {children}
       </KeyboardAvoidingView>
-    </SafeAreaView>
+    </Frame>
   );
 }
 
 export function BackButton() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  return <IconButton icon={ChevronLeft} label={t('back')} onPress={() => navigation.goBack()} />;
+
+  return <IconButton icon={ChevronLeft} label={t('back')} onPress={useGoBack()} />;
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -9,10 +9,19 @@ interface Props<T> {
   options: readonly { value: T; label: string }[];
   value: T;
   onChange: (value: T) => void;
+  /** How far large text may grow before a label would be cut. */
+  maxTextScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Segmented<T extends string | number>({ label, options, value, onChange, style }: Props<T>) {
+export function Segmented<T extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  maxTextScale = 1.4,
+  style,
+}: Props<T>) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.well, style]}>
@@ -32,7 +41,7 @@ export function Segmented<T extends string | number>({ label, options, value, on
                 variant="label"
                 tone={selected ? 'text' : 'muted'}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={maxTextScale}
               >
                 {option.label}
               </Text>

@@ -1,4 +1,4 @@
-import { StyleSheet, Switch, View } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { BRAND_GRADIENT } from '../../theme/colors';
 import { useColors } from '../../theme/useTheme';
 import { Row, type RowProps } from './Row';
@@ -7,13 +7,24 @@ interface Props extends Pick<RowProps, 'title' | 'detail' | 'icon'> {
   value: boolean;
   disabled?: boolean;
   onChange: (value: boolean) => void;
-  /** A tap on the words while the switch is disabled. */
+  /** A tap on the row while the switch is disabled. */
   onLockedPress?: () => void;
 }
 
 export function SwitchRow({ value, disabled = false, onChange, onLockedPress, ...row }: Props) {
   const colors = useColors();
   const thumb = { thumbColor: colors.onBrand, activeThumbColor: colors.onBrand };
+  const control = (
+    <Switch
+      aria-label={row.title}
+      value={value}
+      disabled={disabled}
+      onValueChange={onChange}
+      trackColor={{ true: BRAND_GRADIENT[0], false: colors.switchOff }}
+      {...thumb}
+    />
+  );
+
   return (
     <View style={styles.line}>
       <View style={styles.words}>
@@ -28,14 +39,13 @@ export function SwitchRow({ value, disabled = false, onChange, onLockedPress, ..
           onPress={disabled ? onLockedPress : () => onChange(!value)}
         />
       </View>
-      <Switch
-        aria-label={row.title}
-        value={value}
-        disabled={disabled}
-        onValueChange={onChange}
-        trackColor={{ true: BRAND_GRADIENT[0], false: colors.switchOff }}
-        {...thumb}
-      />
+      {disabled ? (
+        <Pressable accessible={false} tabIndex={-1} onPress={onLockedPress} style={styles.locked}>
+          {control}
+        </Pressable>
+      ) : (
+        control
+      )}
     </View>
   );
 }
@@ -43,4 +53,5 @@ export function SwitchRow({ value, disabled = false, onChange, onLockedPress, ..
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   words: { flex: 1 },
+  locked: { alignSelf: 'stretch', justifyContent: 'center', opacity: 0.5, pointerEvents: 'box-only' },
 });

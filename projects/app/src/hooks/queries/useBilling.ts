@@ -1,12 +1,13 @@
 import type { Plan } from '@oddtrack/shared';
+import { useFocusEffect } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useCallback } from 'react';
 import { useServices } from '../../context/ServicesContext';
+import { grantsPro, outcomeToShow } from '../../services/billing/outcomes';
 import type { BillingOutcome } from '../../services/billing/types';
-
-export function grantsPro(outcome: BillingOutcome): boolean {
-  return outcome === 'purchased' || outcome === 'restored';
-}
+import { useStored } from '../../store';
+import { useTier } from '../useTier';
 
 export function usePlans() {
   const { billing } = useServices();
@@ -16,11 +17,15 @@ export function usePlans() {
 /** Buys a plan or restores one. It never waits for a connection: a store sheet must not open by surprise later. */
 export function useCheckout(onPro?: () => void) {
   const { billing } = useServices();
-  const { mutate, data, variables, isPending } = useMutation({
+  const hasPro = useTier() === 'pro';
+  const hasUnsentReceipt = useStored((state) => state.entitlement.unsentReceipt !== null);
+  const { mutate, data, variables, isPending, reset } = useMutation({
     mutationFn: (order: Plan | 'restore') =>
       order === 'restore' ? billing.restore() : billing.purchase(order),
     networkMode: 'always',
   });
+
+  useFocusEffect(useCallback(() => reset, [reset]));
 
   function onSuccess(outcome: BillingOutcome) {
     if (!grantsPro(outcome)) return;
@@ -31,6 +36,6 @@ export function useCheckout(onPro?: () => void) {
   return {
     start: (order: Plan | 'restore') => mutate(order, { onSuccess }),
     running: isPending ? variables : null,
-    outcome: data,
+    outcome: isPending ? undefined : outcomeToShow(data, { hasPro, hasUnsentReceipt }),
   };
 }

@@ -2,7 +2,9 @@ import { flightIdOf, parseRecordId, TICK_S, WINDOW_S } from '@oddtrack/shared';
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { refusalOf, type LinkRefusal } from '../../lib/linkRefusal';
+import { isOpenTo } from '../../store/entitlement';
 import { useFromClock } from '../useFromClock';
+import { useTier } from '../useTier';
 import { recallTappedEvent } from './tappedEvent';
 import { useApiQuery } from './useApiQuery';
 import { useFlight, type FlightRecord } from './useFlight';
@@ -22,10 +24,11 @@ export function useEventFlight(eventId: string) {
 
   const flight = useFlight(flightId);
   const listed = flight.record?.events.find(({ id }) => id === eventId);
-  const isMissing = flightId === null || (flight.isFromServer && !listed);
+  const isMissing = flightId === null || (flight.origin === 'server' && !listed);
   const asked = useApiQuery('event', isMissing ? { eventId } : null, { pollEveryS: TICK_S });
   const isAskingInVain = useIsUnreachable(asked);
-  const event = listed ?? asked.data?.event ?? tapped;
+  const tier = useTier();
+  const event = listed ?? asked.data?.event ?? (tapped && isOpenTo(tier, tapped) ? tapped : undefined);
 
   // The server calls both "expired": an event past 30 days, and a younger one that was withdrawn.
   const isStillKept = useFromClock((nowS) => startedAt > nowS - WINDOW_S.pro);
@@ -41,6 +44,7 @@ export function useEventFlight(eventId: string) {
   return {
     event,
     record,
+    origin: flight.record ? flight.origin : ('card' as const),
     refusal,
     /** Set once the flight itself can be shown, whatever became of the event. */
     openableFlightId: flight.record?.flight.id,

@@ -1,4 +1,4 @@
-import { TICK_S, type Flight, type ResponseOf } from '@oddtrack/shared';
+import { TICK_S, type ResponseOf } from '@oddtrack/shared';
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useServices } from '../../context/ServicesContext';
@@ -11,8 +11,12 @@ import { useIsUnreachable } from './useIsUnreachable';
 
 export type FlightRecord = ResponseOf<'flight'>;
 
-/** A lost flight can be heard again. */
-const POLL_EVERY_S: Partial<Record<Flight['status'], number>> = { airborne: TICK_S, lost: 3 * TICK_S };
+function pollEveryS({ flight: { status }, events }: FlightRecord): number | undefined {
+  if (status === 'airborne') return TICK_S;
+  // A lost flight can be heard again, and a partial match is settled even after a landing.
+  const mayChange = status === 'lost' || events.some(({ state }) => state === 'provisional');
+  return mayChange ? 3 * TICK_S : undefined;
+}
 
 async function fetchNewPoints(api: ApiClient, flightId: string, known?: FlightRecord): Promise<FlightRecord> {
   const knownTrack = known?.track ?? [];
@@ -31,8 +35,7 @@ export function useFlight(flightId: string | null) {
         ? skipToken
         : ({ client, queryKey }) => fetchNewPoints(api, flightId, client.getQueryData(queryKey)),
     subscribed: useIsFocused(),
-    refetchInterval: ({ state: { data, error } }) =>
-      pollIntervalMs(error, data && POLL_EVERY_S[data.flight.status]),
+    refetchInterval: ({ state: { data, error } }) => pollIntervalMs(error, data && pollEveryS(data)),
   });
   const refusal = refusalOf(query.error);
   const fresh = refusal ? undefined : query.data;
@@ -42,7 +45,7 @@ export function useFlight(flightId: string | null) {
 
   return {
     record: fresh ?? saved,
-    isFromServer: fresh !== undefined,
+    origin: fresh ? ('server' as const) : ('saved' as const),
     refusal,
     unreachable: useIsUnreachable(query) && !refusal,
   };

@@ -13,10 +13,10 @@ export function useHappening(filter: EventFilter | null, inView: boolean) {
   useEffect(() => {
     if (!events) return;
     const ids = events.map(({ id }) => id);
-    if (listedIds.current.some((id) => !ids.includes(id)))
+    if (inView && listedIds.current.some((id) => !ids.includes(id)))
       void queryClient.invalidateQueries({ queryKey: ['feed'] });
     listedIds.current = ids;
-  }, [events, queryClient]);
+  }, [events, inView, queryClient]);
 
   return query;
 }

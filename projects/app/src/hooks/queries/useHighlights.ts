@@ -11,6 +11,7 @@ export function useHighlights(filter: EventFilter | null) {
   const query = useApiQuery('highlights', filter && { filter }, { staleTime: FRESH_FOR_MS });
   return {
     highlights: query.data?.highlights,
+    freshness: query.data?.freshness,
     unreachable: useIsUnreachable(query),
     refresh: () => queryClient.invalidateQueries({ queryKey: ['highlights'] }),
   };

@@ -19,7 +19,7 @@ export const common = {
     paused: 'Offline, showing saved results. Live updates are paused.',
   },
   stale: {
-    since: 'Live data is delayed. The last positions came {{ago}}.',
+    since: 'Data delayed, last update {{ago}}',
     never: 'No positions have come in yet.',
   },
   unreachable: {

@@ -14,7 +14,7 @@ export const feed = {
     free: 'That’s everything from the last 48 hours.',
     pro: 'That’s everything from the last 30 days.',
   },
-  highlights: { intro: 'The most unusual stories of the last 24 hours, ranked by fixed rules.' },
+  highlights: { intro: 'The most unusual stories of the last 24 hours' },
   happening: {
     title: 'Happening now',
     confirmed: 'Confirmed',

@@ -7,6 +7,7 @@ export const flight = {
   sheet: { expand: 'Full story', collapse: 'Show map' },
   route: {
     both: '{{origin}} to {{destination}}',
+    codes: '{{origin}} → {{destination}}',
     roundTrip: '{{origin}} and back',
     origin: 'From {{origin}}',
     destination: 'To {{destination}}',
@@ -55,6 +56,8 @@ export const flight = {
     departed: 'Departed {{airport}}',
     firstHeard: 'First heard',
     firstHeardAt: 'First heard at {{altitude}}',
+    event: '{{title}}, and {{count}} more like it',
+    event_zero: '{{title}}',
     flying: 'Latest position',
     inferred: 'Inferred',
   },
@@ -89,7 +92,7 @@ export const flight = {
   refused: {
     pro: {
       title: 'This one is in Pro',
-      body: 'Flights older than 48 hours, and events that are not yet confirmed, are part of Oddtrack Pro.',
+      body: 'Pro has flights older than 48 hours, and events that are not yet confirmed.',
     },
     expired: {
       title: 'This flight has expired',

@@ -13,7 +13,7 @@ export const paywall = {
   },
   subscribe: 'Subscribe',
   subscribeFor: 'Subscribe for {{price}} {{period}}',
-  subscribed: 'You have Pro',
+  continue: 'Continue',
   restore: 'Restore purchase',
   terms: 'Renews until you cancel in your store account.',
   plansFailed: 'The store did not send its prices. Check your connection.',

@@ -17,13 +17,9 @@ export function chaptersOf(
   events: FlightEvent[],
   track: TrackPoint[],
   wording: Wording,
+  shownEventId?: string,
 ): Chapter[] {
-  const middle = [...events]
-    .sort((a, b) => a.eventTime - b.eventTime)
-    .map((event): Chapter => {
-      const { id, lat, lon, eventTime } = event;
-      return { id, kind: 'event', title: wording.chapter(event), timeS: eventTime, lat, lon, event };
-    });
+  const middle = eventChapters(events, wording, shownEventId);
   const [first, last] = [track[0], track.at(-1)];
   if (!first || !last) return middle;
 
@@ -42,6 +38,22 @@ export function chaptersOf(
     ...placeOf(last),
   };
   return [start, ...middle, end];
+}
+
+/** A patrol turns back every few minutes, so each rule's routine events are told once, with a count. */
+function eventChapters(events: FlightEvent[], wording: Wording, shownEventId?: string): Chapter[] {
+  const inOrder = [...events].sort((a, b) => a.eventTime - b.eventTime);
+  const routine = inOrder.filter(({ id, routineReason }) => routineReason !== null && id !== shownEventId);
+
+  return inOrder.flatMap((event): Chapter[] => {
+    const { id, ruleId, lat, lon, eventTime } = event;
+    const [first, ...repeats] = routine.includes(event)
+      ? routine.filter((other) => other.ruleId === ruleId)
+      : [event];
+    if (first !== event) return [];
+    const title = i18n.t('flight:story.event', { title: wording.chapter(event), count: repeats.length });
+    return [{ id, kind: 'event', title, timeS: eventTime, lat, lon, event }];
+  });
 }
 
 const placeOf = ({ t, lat, lon }: TrackPoint) => ({ timeS: t, lat, lon });

@@ -9,6 +9,7 @@ import { momentAt } from './moment';
 import { createPlayback } from './playback';
 import { profileOf } from './profile';
 import { eventStretch, wholeStretch } from './stretch';
+import { subjectOf } from './subject';
 
 fc.configureGlobal({ seed: 11, numRuns: 150 });
 
@@ -178,4 +179,22 @@ describe('a flight’s story', () => {
     ];
     expect(leadEventOf(events).ruleId).toBe('diversion');
   });
+});
+
+it('tells a rule’s routine events once, but for the one on show', () => {
+  const turns = [0, 1, 2, 3].map((index) =>
+    sampleEvent('turn_back', { id: `turn-${index}`, eventTime: index, routineReason: 'military_activity' }),
+  );
+  const chapters = chaptersOf(sampleFlight(), turns, [], englishWording(), 'turn-2');
+  expect(chapters.map(({ id, title }) => `${id}: ${title}`)).toEqual([
+    'turn-0: Turned back, and 2 more like it',
+    'turn-2: Turned back',
+  ]);
+});
+
+it('frames a circling aircraft on its circle, however high', () => {
+  const centre = { lat: 51, lon: 0 };
+  const circle = straightTrack({ points: 37, shape: (index) => travel(centre, index * 10, 5) });
+  const reachKm = subjectOf(circle, wholeStretch(circle), true).map((point) => distanceKm(centre, point));
+  expect(Math.max(...reachKm)).toBeLessThan(6);
 });

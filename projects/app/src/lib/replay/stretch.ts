@@ -46,7 +46,7 @@ export function eventStretch(
 }
 
 /** 1 for a straight line, and 0 for a track that ends where it began. */
-function straightnessOf(points: TrackPoint[]): number {
+export function straightnessOf(points: TrackPoint[]): number {
   const [first, last] = [points[0], points.at(-1)];
   const flownKm = points.reduce(
     (sum, point, index) => sum + distanceKm(points[index - 1] ?? point, point),

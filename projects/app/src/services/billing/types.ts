@@ -27,6 +27,8 @@ export type StorePort =
       purchase(plan: Plan): Promise<Receipt | null>;
       /** The store account's latest receipt, if it has one. */
       restore(): Promise<Receipt | null>;
+      /** Hears of each renewal, expiry and refund while the app runs. Returns the way to stop. */
+      onChange(handler: () => void): () => void;
     };
 
 export interface BillingService {
