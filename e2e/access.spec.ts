@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { findEvent } from './support/flightDetail';
+import { boxOf, findEvent, openEvent } from './support/flightDetail';
 import { expect, test } from './support/test';
 
 const CONTROLS = ['button', 'checkbox', 'link', 'radio', 'slider', 'tab']
@@ -50,3 +50,11 @@ for (const colorScheme of ['light', 'dark']) {
     }
   });
 }
+
+test('a wide window shows the app in a column as wide as a phone', async ({ page, api }) => {
+  await openEvent(page, await findEvent(api, 'go_around'));
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await expect
+    .poll(() => boxOf(page.getByTestId('scrubber').locator('svg')))
+    .toMatchObject({ x: 640, width: 380 });
+});

@@ -61,11 +61,13 @@ test('check 9: a 7700 in the feed becomes one notification, and a tap opens its 
   const saved = page.waitForResponse((response) => response.url().endsWith('/settings') && response.ok());
   await emergencies(page).click();
   await saved;
+  await page.getByRole('button', { name: 'Choose an airport' }).click();
 
   const { icao24, callsign } = await controls.inject('squawk_7700');
   const notification = page.getByTestId(new RegExp(`^notification-${icao24}`));
   await expect(notification).toContainText('Squawked 7700', { timeout: 80_000 });
   await notification.click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(page.getByTestId('flight-detail')).toContainText('Squawked 7700');
   await expect(page.getByTestId('flight-detail')).toContainText(callsign);
 
@@ -121,9 +123,12 @@ test('Pro is restored on a new phone, and ends when it expires', async ({ page, 
   await expect(subscription(page)).toContainText('Monthly plan');
 
   await controls.endPro('expire', account);
-  await page.reload();
   await expect(subscription(page)).toContainText('Free plan');
+  await expect(subscription(page)).not.toContainText('restored');
   await expect(emergencies(page)).toBeDisabled();
+
+  await emergencies(page).click({ force: true });
+  await expect(page.getByTestId('paywall')).toBeVisible();
 });
 
 test('a refused notification permission leaves the alert off', async ({ page, context }) => {

@@ -1,6 +1,6 @@
 .share-sheet {
   box-sizing: border-box;
-  width: min(100% - 32px, 420px);
+  width: min(100% - 32px, 380px);
   padding: 20px;
   border: 0;
   border-radius: 16px;

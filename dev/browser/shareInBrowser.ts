@@ -1,6 +1,4 @@
 import './shareInBrowser.css';
-import { PALETTES } from '@oddtrack/app/src/theme/colors';
-import { Appearance } from 'react-native';
 
 const element = <Tag extends keyof HTMLElementTagNameMap>(tag: Tag, textContent = '') =>
   Object.assign(document.createElement(tag), { textContent });
@@ -10,10 +8,7 @@ export async function shareInBrowser(text: string): Promise<void> {
   const dialog = element('dialog');
   const heading = element('h2', 'Text to share');
   const done = element('button', 'Done');
-  const colors = PALETTES[Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'];
-  for (const token of ['card', 'well', 'text', 'accent', 'onAccent'] as const) {
-    dialog.style.setProperty(`--${token}`, colors[token]);
-  }
+
   dialog.className = 'share-sheet';
   dialog.ariaLabel = 'Share';
   dialog.onclose = () => dialog.remove();

@@ -24,13 +24,9 @@ export function NotificationTray({ push }: { push: FakePush }) {
             onPress={() => push.open(eventId)}
             style={styles.words}
           >
-            <Text variant="badge" tone="muted">
-              ODDTRACK · now
-            </Text>
-            <Text variant="label">{title}</Text>
-            <Text variant="caption" tone="muted">
-              {body}
-            </Text>
+            <Text variant="badge">ODDTRACK · now</Text>
+            <Text variant="item">{title}</Text>
+            <Text variant="caption">{body}</Text>
           </Tappable>
           <IconButton icon={X} label="Dismiss notification" onPress={() => push.dismiss(eventId)} />
         </Card>
@@ -42,7 +38,7 @@ export function NotificationTray({ push }: { push: FakePush }) {
 const useStyles = themedStyles((colors) => ({
   tray: {
     position: 'absolute',
-    top: (initialWindowMetrics?.insets.top ?? 0) + 18,
+    top: (initialWindowMetrics?.insets.top ?? 0) + 24,
     left: 8,
     right: 8,
     gap: 6,
@@ -52,7 +48,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     gap: 8,
     padding: 12,
-    backgroundColor: colors.well,
+    backgroundColor: colors.raised,
     boxShadow: '0 8px 24px rgba(0, 0, 0, 0.3)',
   },
   words: { flex: 1, gap: 1 },

@@ -1,6 +1,7 @@
 import { App } from '@oddtrack/app/App';
 import type { DeviceServices } from '@oddtrack/app/src/services/types';
 import { registerRootComponent } from 'expo';
+import { Fragment, type ComponentType, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DataLabel } from './DataLabel';
 import { followDevServer } from './devServerInfo';
@@ -8,10 +9,16 @@ import { createFakePush } from './fakePush';
 import { fakeStorePort } from './fakeStorePort';
 import { NotificationTray } from './NotificationTray';
 
-type PlatformServices = Pick<DeviceServices, 'MapView' | 'DatePicker' | 'share' | 'vault'>;
+interface DevPlatform extends Pick<DeviceServices, 'MapView' | 'DatePicker' | 'share' | 'vault'> {
+  /** Holds the data label and the notifications. */
+  SystemLayer?: ComponentType<PropsWithChildren>;
+}
 
 /** Runs the app against the dev server, with the fakes that browser and phone have in common. */
-export function startDevApp(devServerUrl: string, platform: PlatformServices): void {
+export function startDevApp(
+  devServerUrl: string,
+  { SystemLayer = Fragment, ...platform }: DevPlatform,
+): void {
   const info = followDevServer(devServerUrl);
   const push = createFakePush(devServerUrl);
   const device: DeviceServices = {
@@ -26,8 +33,10 @@ export function startDevApp(devServerUrl: string, platform: PlatformServices): v
   registerRootComponent(() => (
     <View style={styles.root}>
       <App device={device} />
-      <DataLabel info={info} />
-      <NotificationTray push={push} />
+      <SystemLayer>
+        <DataLabel info={info} />
+        <NotificationTray push={push} />
+      </SystemLayer>
     </View>
   ));
 }
