@@ -10,9 +10,8 @@ const JET_STREAM_KT_PER_MINUTE = 8;
 /** Eastbound from Newark, the way round with the wind is longer than the great circle over the pole. */
 const BISCAY = { lat: 45, lon: -7 };
 
-function rideJetStream(pilot: Pilot, toward: Runway, random: Random): void {
+function rideJetStream(pilot: Pilot, toward: Runway, peakKt: number, random: Random): void {
   const { state } = pilot;
-  const peakKt = between(random, 665, 715);
   while (state.gsKt < peakKt) {
     if (state.gsKt < THRESHOLDS.jet_stream.minSpeedKt) pilot.dueS = state.atS + 4 * TICK_S;
     pilot.assignedKt = state.gsKt + (JET_STREAM_KT_PER_MINUTE * TICK_S) / MINUTE_S;
@@ -55,7 +54,7 @@ export const UNUSUAL_FLIGHTS = {
       cruiseToShare(0.35);
       pilot.state.reception = 'adsb';
       cruiseToShare(0.4);
-      rideJetStream(pilot, route.to, random);
+      rideJetStream(pilot, route.to, between(random, 665, 715), random);
       pilot.land(route.to);
       return pilot;
     },
@@ -68,7 +67,8 @@ export const UNUSUAL_FLIGHTS = {
       const pilot = depart(route, random, 33_000);
       const overBiscay = { ...route.to, ...BISCAY };
       cruiseFor(pilot, overBiscay, 120 * MINUTE_S);
-      rideJetStream(pilot, overBiscay, random);
+      // Faster than any other, so that the day has one speed record for Highlights.
+      rideJetStream(pilot, overBiscay, between(random, 718, 724), random);
       cruiseUntil(pilot, overBiscay, () => distanceKm(pilot.state, BISCAY) < 300);
       pilot.assignedKt = 490;
       // It climbs in steps as it burns fuel.
