@@ -36,7 +36,11 @@ export async function boxOf(element: Locator) {
 
 /** From one share of the scrubber's length to another. */
 export async function dragScrubber(page: Page, from: number, to: number, steps = 8): Promise<void> {
-  const { x, y, width } = await boxOf(page.getByTestId('scrubber'));
+  const scrubber = page.getByTestId('scrubber');
+  // The sheet may still be on its way up, and a hover waits until it is at rest.
+  await expect(scrubber).toBeInViewport();
+  await scrubber.hover();
+  const { x, y, width } = await boxOf(scrubber);
   await page.mouse.move(x + (from - 0.5) * width, y);
   await page.mouse.down();
   await page.mouse.move(x + (to - 0.5) * width, y, { steps });

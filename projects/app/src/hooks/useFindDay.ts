@@ -10,7 +10,21 @@ import { useTier } from './useTier';
 export function useFindDay() {
   const today = new Date(useFromClock((nowS) => startOfDay(fromUnixTime(nowS)).getTime()));
   const earliest = earliestDay(today, useTier());
-  const [picked, pickDay] = useState<Date | null>(null);
-  const day = clamp(startOfDay(picked ?? today), { start: earliest, end: today });
-  return { day, earliest, today, pickDay };
+  const [picked, setPicked] = useState<Date | null>(null);
+  // A locked day that was tapped, which takes over if Pro is then bought.
+  const [wished, setWished] = useState<Date | null>(null);
+  const wanted = wished && wished >= earliest ? wished : (picked ?? today);
+
+  function pickDay(day: Date) {
+    setWished(null);
+    setPicked(day);
+  }
+
+  return {
+    day: clamp(startOfDay(wanted), { start: earliest, end: today }),
+    earliest,
+    today,
+    pickDay,
+    wishForDay: setWished,
+  };
 }

@@ -1,5 +1,4 @@
-import type { Flight } from '@oddtrack/shared';
-import type { Aircraft, AirportLabel } from '@oddtrack/shared';
+import type { Aircraft, AirportLabel, Flight } from '@oddtrack/shared';
 
 /** Callsign and registration, without saying the same thing twice. The address stands in when there is neither. */
 export function identityLine({ callsign, aircraft: { registration }, icao24 }: Flight): string {

@@ -8,6 +8,7 @@ import { ConnectionBanner } from '../components/connection/ConnectionBanner';
 import { IconButton } from '../components/ui/IconButton';
 import { Notice } from '../components/ui/Notice';
 import { Screen } from '../components/ui/Screen';
+import { SectionScroll } from '../components/ui/SectionScroll';
 import { useAirportActivity } from '../hooks/queries/useAirportActivity';
 import { useIsUnreachable } from '../hooks/queries/useIsUnreachable';
 import { refusalOf } from '../lib/linkRefusal';
@@ -25,11 +26,13 @@ export function AirportActivityScreen({ route, navigation }: StackScreenProps<'A
   if (!activity) {
     return (
       <Screen kind="pushed" title={t('title')}>
-        {refusalOf(query.error) === 'unknown' ? (
-          <Notice icon={MapPinOff} title={t('unknown.title')} body={t('unknown.body')} />
-        ) : (
-          <Awaiting unreachable={unreachable} />
-        )}
+        <SectionScroll>
+          {refusalOf(query.error) === 'unknown' ? (
+            <Notice icon={MapPinOff} title={t('unknown.title')} body={t('unknown.body')} />
+          ) : (
+            <Awaiting unreachable={unreachable} />
+          )}
+        </SectionScroll>
       </Screen>
     );
   }

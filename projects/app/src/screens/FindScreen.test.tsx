@@ -78,3 +78,13 @@ it('lets Pro pick a day 30 days back, and falls back to day −2 when Pro ends',
   expect(requests.at(-1).input).toEqual({ query: 'BA123', ...daySpan(daysAgo(2)) });
   expect(currentRoute().name).toBe('Paywall');
 });
+
+it('opens the locked day that led to the paywall once Pro is bought', async () => {
+  const { store } = await renderScreen(FindScreen, { device });
+  const day = (index) => screen.getAllByRole('radio', { includeHiddenElements: true })[index];
+  fireEvent.press(day(5));
+  expect(day(0)).toBeChecked();
+
+  await act(async () => store.dispatch(entitlementChecked(PRO_ENTITLEMENT)));
+  expect(day(5)).toBeChecked();
+});

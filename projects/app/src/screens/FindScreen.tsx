@@ -28,7 +28,7 @@ export function FindScreen() {
   const { DatePicker } = useServices();
   const navigation = useNavigation();
   const tier = useTier();
-  const { day, earliest, today, pickDay } = useFindDay();
+  const { day, earliest, today, pickDay, wishForDay } = useFindDay();
   const [text, setText] = useState('');
   const [query, setQuery] = useState<string | null>(null);
   const [refused, setRefused] = useState(false);
@@ -88,7 +88,10 @@ export function FindScreen() {
             earliest={earliest}
             today={today}
             onPick={searchOn}
-            onUpgrade={upgrade}
+            onPickLocked={(locked) => {
+              wishForDay(locked);
+              upgrade();
+            }}
             onOpenCalendar={() => setPicker('date')}
           />
           <Button label={t('submit')} onPress={submit} />

@@ -16,14 +16,14 @@ interface Props {
   earliest: Date;
   today: Date;
   onPick: (day: Date) => void;
-  onUpgrade: () => void;
+  onPickLocked: (day: Date) => void;
   onOpenCalendar: () => void;
 }
 
 const inWords = (day: Date) => format(day, 'EEEE d MMMM');
 
 /** The last week, a tap each, beside the way to the calendar. */
-export function DayRow({ day: picked, earliest, today, onPick, onUpgrade, onOpenCalendar }: Props) {
+export function DayRow({ day: picked, earliest, today, onPick, onPickLocked, onOpenCalendar }: Props) {
   const { t } = useTranslation('find');
   const styles = useStyles();
   const days = Array.from({ length: DAYS_SHOWN }, (_, daysAgo) => shiftDay(today, -daysAgo));
@@ -52,7 +52,7 @@ export function DayRow({ day: picked, earliest, today, onPick, onUpgrade, onOpen
               day={day}
               isToday={daysAgo === 0}
               state={locked ? 'locked' : selected ? 'selected' : 'open'}
-              onPress={locked ? onUpgrade : () => onPick(day)}
+              onPress={() => (locked ? onPickLocked : onPick)(day)}
             />
           );
         })}

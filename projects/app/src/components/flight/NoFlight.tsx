@@ -9,6 +9,7 @@ import { Awaiting } from '../connection/Awaiting';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
+import { SectionScroll } from '../ui/SectionScroll';
 
 const ICONS = { pro: Lock, expired: CalendarX, withdrawn: CircleOff, unknown: Link2Off };
 
@@ -26,31 +27,33 @@ export function NoFlight({ refusal, openableFlightId: flightId, unreachable }: P
 
   return (
     <Screen kind="pushed" title={t('title')}>
-      {refusal ? (
-        <Notice
-          icon={ICONS[refusal]}
-          title={t(`refused.${refusal}.title`)}
-          body={t(`refused.${refusal}.body`)}
-        >
-          {refusal === 'pro' && (
-            <Button label={t('refused.seePro')} onPress={() => navigation.navigate('Paywall')} />
-          )}
-          {flightId !== undefined && (
+      <SectionScroll>
+        {refusal ? (
+          <Notice
+            icon={ICONS[refusal]}
+            title={t(`refused.${refusal}.title`)}
+            body={t(`refused.${refusal}.body`)}
+          >
+            {refusal === 'pro' && (
+              <Button label={t('refused.seePro')} onPress={() => navigation.navigate('Paywall')} />
+            )}
+            {flightId !== undefined && (
+              <Button
+                kind={refusal === 'pro' ? 'outline' : 'main'}
+                label={t('refused.openFlight')}
+                onPress={() => navigation.dispatch(StackActions.replace('Flight', { flightId }))}
+              />
+            )}
             <Button
-              kind={refusal === 'pro' ? 'outline' : 'main'}
-              label={t('refused.openFlight')}
-              onPress={() => navigation.dispatch(StackActions.replace('Flight', { flightId }))}
+              kind="outline"
+              label={t('refused.toFeed')}
+              onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Feed' }))}
             />
-          )}
-          <Button
-            kind="outline"
-            label={t('refused.toFeed')}
-            onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Feed' }))}
-          />
-        </Notice>
-      ) : (
-        <Awaiting unreachable={unreachable} />
-      )}
+          </Notice>
+        ) : (
+          <Awaiting unreachable={unreachable} />
+        )}
+      </SectionScroll>
     </Screen>
   );
 }

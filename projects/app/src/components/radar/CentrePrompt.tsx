@@ -1,10 +1,10 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import Radar from 'lucide-react-native/icons/radar';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import type { Whereabouts } from '../../services/location';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
+import { SectionScroll } from '../ui/SectionScroll';
 
 interface Props {
   reason: Exclude<Whereabouts['status'], 'found'>;
@@ -17,7 +17,7 @@ export function CentrePrompt({ reason, onUseLocation, onPickAirport }: Props) {
   const { t } = useTranslation('radar');
   const mayAsk = reason === 'not_asked';
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <SectionScroll>
       <Notice
         icon={mayAsk ? Radar : LocateOff}
         title={t(`prompt.${reason}.title`)}
@@ -26,8 +26,6 @@ export function CentrePrompt({ reason, onUseLocation, onPickAirport }: Props) {
         {mayAsk && <Button label={t('prompt.useLocation')} onPress={onUseLocation} />}
         <Button kind={mayAsk ? 'outline' : 'main'} label={t('prompt.pickAirport')} onPress={onPickAirport} />
       </Notice>
-    </ScrollView>
+    </SectionScroll>
   );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -4,6 +4,7 @@ import { useRadar } from '../../hooks/queries/useRadar';
 import { Awaiting } from '../connection/Awaiting';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { SourceCredits } from '../flight/SourceCredits';
+import { SectionScroll } from '../ui/SectionScroll';
 import { ContactList } from './ContactList';
 import { ScopeView } from './ScopeView';
 
@@ -20,7 +21,12 @@ interface Props {
 export function LiveRadar({ centre, view, ...range }: Props) {
   const { query, contacts } = useRadar(centre);
   const unreachable = useIsUnreachable(query);
-  if (!query.data) return <Awaiting unreachable={unreachable} />;
+  if (!query.data)
+    return (
+      <SectionScroll>
+        <Awaiting unreachable={unreachable} />
+      </SectionScroll>
+    );
 
   const credits = <SourceCredits sources={query.data.sources} />;
   return (

@@ -16,4 +16,4 @@ export function SectionScroll({ children }: { children: ReactNode }) {
   );
 }
 
-const styles = StyleSheet.create({ sections: { gap: 22, padding: GUTTER, paddingTop: 4 } });
+const styles = StyleSheet.create({ sections: { flexGrow: 1, gap: 22, padding: GUTTER, paddingTop: 4 } });
