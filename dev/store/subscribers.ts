@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Install } from '@oddtrack/server/pro/types';
 import type { Database } from '@oddtrack/server/store/database';
-import { changeRecords } from '@oddtrack/server/store/draft';
+import { changeRecords } from '@oddtrack/server/store/pro/draft';
 import { AVIATION_UNITS } from '@oddtrack/shared';
 
 const PER_COMMIT = 500;

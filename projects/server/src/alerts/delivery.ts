@@ -2,7 +2,7 @@ import type { DeviceSettings, FlightEvent } from '@oddtrack/shared';
 import { englishWording } from '@oddtrack/shared/wording/index';
 import type { PushMessage, PushOutcome } from '../services/pushSender';
 import type { ServerServices } from '../services/types';
-import { changeRecords, type Draft } from '../store/draft';
+import { changeRecords, type Draft } from '../store/pro/draft';
 import { logWithAlert, logWithoutAlert } from './allowance';
 
 export type Device = DeviceSettings & { pushToken: string };

@@ -1,7 +1,7 @@
 import { DAY_S, HOUR_S, MINUTE_S, travel } from '@oddtrack/shared';
 import { findAirport } from '@oddtrack/shared/reference/airports';
 import { describe, expect, test } from 'vitest';
-import { planAlertWrites } from '../store/alertJobs';
+import { planAlertWrites } from '../store/pro/alertJobs';
 import { MILITARY, startProServer } from '../test-utils/proServer';
 import { seedSubscribers } from '../../../../dev/store/subscribers';
 import { sendAlertsFunction } from '../triggers/sendAlerts';

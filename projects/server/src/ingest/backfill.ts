@@ -1,10 +1,10 @@
 import type { Flight, FlightEvent } from '@oddtrack/shared';
 import type { ReportBatch } from '../detector/report';
 import type { Database } from '../store/database';
-import { planFlightWrites, type TrackChunk } from '../store/flightWrites';
-import { Lease } from '../store/lease';
-import { editionAfter, withDataAt } from '../store/manifest';
-import { planSky } from '../store/sky';
+import { planFlightWrites, type TrackChunk } from '../store/flights/flightWrites';
+import { Lease } from '../store/ticks/lease';
+import { editionAfter, withDataAt } from '../store/ticks/manifest';
+import { planSky } from '../store/flights/sky';
 import { Ingester } from './ingester';
 
 /** Records gathered before they are written. Most flights and events then need one write, in their last form. */

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { HOUR_S, MINUTE_S, TICK_S } from '@oddtrack/shared';
 import { HttpStatusError } from '../services/download';
 import type { FeedSettings } from '../services/feedSettings';
-import type { FeedPauses } from '../store/manifest';
+import type { FeedPauses } from '../store/ticks/manifest';
 
 /** A fault of theirs usually passes soon, and every tick without data is lost for good. */
 const MAX_FAULT_WAIT_S = MINUTE_S;

@@ -4,7 +4,7 @@ import type { Report, ReportBatch } from '../detector/report';
 import { fetchReports } from '../services/feedClient';
 import type { FeedSettings } from '../services/feedSettings';
 import type { ServerServices } from '../services/types';
-import type { FeedPauses } from '../store/manifest';
+import type { FeedPauses } from '../store/ticks/manifest';
 import { Backoff } from './backoff';
 
 /** How long reports in hand wait for slower feeds. With the poll and the commit, an alert has 13 s. */

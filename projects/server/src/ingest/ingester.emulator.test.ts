@@ -1,9 +1,9 @@
 import { SAMPLE_TIME } from '@oddtrack/shared/test-utils/samples';
 import { beforeAll, expect, test } from 'vitest';
-import { readFlight } from '../store/flights';
-import { readIngestStatus } from '../store/ingestStatus';
-import { readManifest } from '../store/manifest';
-import { createSkyReader } from '../store/sky';
+import { readFlight } from '../store/flights/flightReader';
+import { readIngestStatus } from '../store/ticks/ingestStatus';
+import { readManifest } from '../store/ticks/manifest';
+import { createSkyReader } from '../store/flights/sky';
 import { emulatorDatabase } from '../test-utils/emulatorDatabase';
 import { ingestBatches } from '../test-utils/ingestBatches';
 import { interceptWrites } from '../test-utils/interceptRequests';

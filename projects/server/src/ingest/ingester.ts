@@ -1,15 +1,15 @@
 import { TICK_S } from '@oddtrack/shared';
 import type { ReportBatch } from '../detector/report';
-import { planAlertWrites } from '../store/alertJobs';
-import type { PlannedCheckpoint } from '../store/checkpoints';
+import { planAlertWrites } from '../store/pro/alertJobs';
+import type { PlannedCheckpoint } from '../store/ticks/checkpoints';
 import type { Database } from '../store/database';
-import { createEventPlanner } from '../store/eventWrites';
-import { planFlightWrites } from '../store/flightWrites';
-import { planJournalWrites, readJournal } from '../store/journal';
-import type { Lease } from '../store/lease';
-import { planTail } from '../store/livePoints';
-import { editionAfter, withDataAt, type FeedPauses } from '../store/manifest';
-import { planSky } from '../store/sky';
+import { createEventPlanner } from '../store/events/eventWrites';
+import { planFlightWrites } from '../store/flights/flightWrites';
+import { planJournalWrites, readJournal } from '../store/ticks/journal';
+import type { Lease } from '../store/ticks/lease';
+import { planTail } from '../store/flights/livePoints';
+import { editionAfter, withDataAt, type FeedPauses } from '../store/ticks/manifest';
+import { planSky } from '../store/flights/sky';
 import { Pipeline } from './pipeline';
 
 // A checkpoint is taken after so many ticks, and written over the next few so that it holds none of them up.

@@ -1,7 +1,7 @@
 import { SAMPLE_TIME } from '@oddtrack/shared/test-utils/samples';
 import { expect, test, vi } from 'vitest';
-import { readFlight } from '../store/flights';
-import { readIngestStatus } from '../store/ingestStatus';
+import { readFlight } from '../store/flights/flightReader';
+import { readIngestStatus } from '../store/ticks/ingestStatus';
 import { emulatorDatabase } from '../test-utils/emulatorDatabase';
 import { startFeedServer } from '../test-utils/feedServer';
 import { interceptWrites } from '../test-utils/interceptRequests';

@@ -1,7 +1,7 @@
 import { MINUTE_S, TICK_S } from '@oddtrack/shared';
 import * as logger from 'firebase-functions/logger';
 import type { ServerServices } from '../services/types';
-import { Lease, LeaseLostError } from '../store/lease';
+import { Lease, LeaseLostError } from '../store/ticks/lease';
 import { FeedPoller } from './feedPoller';
 import { Ingester } from './ingester';
 

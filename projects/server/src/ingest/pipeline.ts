@@ -1,12 +1,12 @@
 import { toTrackRow, type Flight, type FlightEvent } from '@oddtrack/shared';
 import { createDetector } from '../detector';
 import type { ReportBatch } from '../detector/report';
-import { planCheckpoint, restoreCheckpoint, type PlannedCheckpoint } from '../store/checkpoints';
+import { planCheckpoint, restoreCheckpoint, type PlannedCheckpoint } from '../store/ticks/checkpoints';
 import type { Database } from '../store/database';
-import type { TrackChunk } from '../store/flightWrites';
-import { readJournal } from '../store/journal';
-import { readOpenChunks, type FlightPoint } from '../store/livePoints';
-import type { Manifest } from '../store/manifest';
+import type { TrackChunk } from '../store/flights/flightWrites';
+import { readJournal } from '../store/ticks/journal';
+import { readOpenChunks, type FlightPoint } from '../store/flights/livePoints';
+import type { Manifest } from '../store/ticks/manifest';
 import { TrackRecorder } from './trackRecorder';
 
 interface StepResult {

@@ -1,6 +1,6 @@
 import { HOUR_S, type TrackPoint } from '@oddtrack/shared';
-import { pageEndOf, type TrackChunk } from '../store/flightWrites';
-import type { OpenChunk } from '../store/livePoints';
+import { pageEndOf, type TrackChunk } from '../store/flights/flightWrites';
+import type { OpenChunk } from '../store/flights/livePoints';
 import { shardOf } from '../store/packing/shards';
 import { TrackEncoder } from '../store/packing/trackCodec';
 

@@ -1,6 +1,6 @@
 import type { Entitlement, Receipt } from '@oddtrack/shared';
 import type { ServerServices } from '../services/types';
-import { changeRecords } from '../store/draft';
+import { changeRecords } from '../store/pro/draft';
 import { signEntitlementToken } from './entitlementToken';
 import type { InstallProof } from './installProof';
 import { ownInstall } from './ownership';

@@ -1,6 +1,6 @@
 import { timingSafeEqual } from 'node:crypto';
 import { ApiError } from '../lib/apiError';
-import type { Draft } from '../store/draft';
+import type { Draft } from '../store/pro/draft';
 import type { InstallProof } from './installProof';
 import type { Install } from './types';
 

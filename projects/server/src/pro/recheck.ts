@@ -3,8 +3,8 @@ import pMap from 'p-map';
 import { ApiError } from '../lib/apiError';
 import type { ReceiptChecker, Standing } from '../services/receipts/types';
 import type { ServerServices } from '../services/types';
-import { changeRecords } from '../store/draft';
-import { postponeRecheck, subscriptionsDue } from '../store/subscriptions';
+import { changeRecords } from '../store/pro/draft';
+import { postponeRecheck, subscriptionsDue } from '../store/pro/subscriptions';
 import { recordStanding } from './subscriptions';
 import type { Subscription } from './types';
 

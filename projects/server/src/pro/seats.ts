@@ -1,6 +1,6 @@
 import { DAY_S } from '@oddtrack/shared';
 import { ApiError } from '../lib/apiError';
-import type { Draft } from '../store/draft';
+import type { Draft } from '../store/pro/draft';
 import type { Install, Subscription } from './types';
 
 const INSTALLS_PER_PURCHASE = 5;

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { DAY_S, MINUTE_S } from '@oddtrack/shared';
 import type { Purchase, Standing } from '../services/receipts/types';
-import type { Draft } from '../store/draft';
+import type { Draft } from '../store/pro/draft';
 import type { Seat, Subscription } from './types';
 
 const FIRST_RECHECK_AFTER_END_S = 5 * MINUTE_S;

@@ -13,7 +13,7 @@ import { EVERY_EVENT, type Selection } from '../events/selection';
 import { ApiError } from '../lib/apiError';
 import { freshnessOf } from '../lib/freshness';
 import type { Caller } from '../middleware/caller';
-import { createEventTrackReader } from '../store/eventTracks';
+import { createEventTrackReader } from '../store/events/eventTracks';
 import { route, type RouteFactory } from './route';
 
 const CHART_HOURS = 24;

@@ -10,7 +10,7 @@ import {
 } from '@oddtrack/shared';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { createEventPlanner } from '../store/eventWrites';
+import { createEventPlanner } from '../store/events/eventWrites';
 import { startApi } from '../test-utils/apiServer';
 import { idsOf, newCluster, newEvent, newFlight, NOW } from '../test-utils/records';
 import { randomEvents } from '../test-utils/eventWorld';

@@ -3,8 +3,8 @@ import { requireNearWindow, windowStartOf } from '../events/access';
 import { formatCursor, parseCursor } from '../events/cursor';
 import type { EventList } from '../events/digestEntry';
 import { freshnessOf } from '../lib/freshness';
-import type { DigestQuery } from '../store/digestPage';
-import type { EventReader } from '../store/eventReader';
+import type { DigestQuery } from '../store/events/digestPage';
+import type { EventReader } from '../store/events/eventReader';
 import { route, type RouteFactory } from './route';
 
 export const feedRoute: RouteFactory = (services, readers) =>

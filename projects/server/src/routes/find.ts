@@ -2,7 +2,7 @@ import { HOUR_S } from '@oddtrack/shared';
 import { searchKeysOfQuery } from '@oddtrack/shared/reference/flightKeys';
 import { requireNearWindow, windowStartOf } from '../events/access';
 import { ApiError } from '../lib/apiError';
-import { findFlights } from '../store/flights';
+import { findFlights } from '../store/flights/flightReader';
 import { route, type RouteFactory } from './route';
 
 /** A local day on which the clocks go back, by the most that they do anywhere. */

@@ -1,7 +1,7 @@
 import { KM_PER_DEG, KM_PER_NM, MINUTE_S, RADAR_RANGE_NM } from '@oddtrack/shared';
 import { freshnessOf } from '../lib/freshness';
 import { creditsOf } from '../services/credits';
-import { createSkyReader } from '../store/sky';
+import { createSkyReader } from '../store/flights/sky';
 import { route, type RouteFactory } from './route';
 
 /** Rounding to 0.1° moves the centre by up to half of that, north and east at once. */

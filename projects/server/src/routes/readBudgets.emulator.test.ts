@@ -1,7 +1,7 @@
 import { DAY_S } from '@oddtrack/shared';
 import pMap from 'p-map';
 import { expect, it } from 'vitest';
-import { createEventPlanner, DIGEST_PAGE_ENTRIES } from '../store/eventWrites';
+import { createEventPlanner, DIGEST_PAGE_ENTRIES } from '../store/events/eventWrites';
 import { startApi } from '../test-utils/apiServer';
 import { newEvent, NOW } from '../test-utils/records';
 import { emulatorDatabase } from '../test-utils/emulatorDatabase';

@@ -4,7 +4,7 @@ import { ApiError } from '../lib/apiError';
 import { requireInstall } from '../middleware/caller';
 import { ownInstall } from '../pro/ownership';
 import type { ServerServices } from '../services/types';
-import { changeRecords } from '../store/draft';
+import { changeRecords } from '../store/pro/draft';
 import { route } from './route';
 
 export function settingsRoute(services: ServerServices) {

@@ -1,8 +1,8 @@
 import { createBriefCache } from '../lib/briefCache';
 import type { Database } from './database';
-import { createEventReader } from './eventReader';
-import { readFlight } from './flights';
-import { readIngestStatus } from './ingestStatus';
+import { createEventReader } from './events/eventReader';
+import { readFlight } from './flights/flightReader';
+import { readIngestStatus } from './ticks/ingestStatus';
 
 export type Readers = ReturnType<typeof createReaders>;
 

@@ -3,7 +3,7 @@ import { ENDPOINTS, errorBodySchema, ERROR_STATUS } from '@oddtrack/shared';
 import supertest from 'supertest';
 import { expect, onTestFinished } from 'vitest';
 import { createApi } from '../app';
-import { createEventPlanner } from '../store/eventWrites';
+import { createEventPlanner } from '../store/events/eventWrites';
 import { emulatorDatabase } from './emulatorDatabase';
 import { newInstall, proHeaders } from './installs';
 import { NOW } from './records';

@@ -1,6 +1,6 @@
 import { Ingester } from '../ingest/ingester';
 import type { Database } from '../store/database';
-import { Lease } from '../store/lease';
+import { Lease } from '../store/ticks/lease';
 import type { ReportBatch } from '../detector/report';
 
 /** Starts ingest afresh on what is stored, and commits a tick for each batch. */

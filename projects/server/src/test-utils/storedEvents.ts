@@ -1,9 +1,9 @@
 import type { FlightEvent } from '@oddtrack/shared';
 import { collectionOf, type Database, type PlannedWrite } from '../store/database';
-import { createEventPlanner } from '../store/eventWrites';
-import { Lease } from '../store/lease';
-import type { Manifest } from '../store/manifest';
-import { readStories } from '../store/storyDocuments';
+import { createEventPlanner } from '../store/events/eventWrites';
+import { Lease } from '../store/ticks/lease';
+import type { Manifest } from '../store/ticks/manifest';
+import { readStories } from '../store/events/storyDocuments';
 
 /** Every event in the store, in any state, by id. */
 export async function storedEvents(db: Database): Promise<FlightEvent[]> {

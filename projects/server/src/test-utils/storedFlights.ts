@@ -1,10 +1,10 @@
 import { TICK_S, type Blip, type Flight, type LatLon } from '@oddtrack/shared';
 import { groupBy } from '../lib/groupBy';
 import type { Database } from '../store/database';
-import { pageOf, planFlightWrites, type TrackChunk } from '../store/flightWrites';
-import { editionAfter, readManifest } from '../store/manifest';
+import { pageOf, planFlightWrites, type TrackChunk } from '../store/flights/flightWrites';
+import { editionAfter, readManifest } from '../store/ticks/manifest';
 import { TrackEncoder } from '../store/packing/trackCodec';
-import { planSky } from '../store/sky';
+import { planSky } from '../store/flights/sky';
 import { commitWrites } from './storedEvents';
 
 /** Stores each flight with a point for every tick of it, flown west from London. */

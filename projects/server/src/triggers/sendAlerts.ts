@@ -1,7 +1,7 @@
 import type { Collection } from '@oddtrack/shared';
 import { onDocumentCreated } from 'firebase-functions/v2/firestore';
 import { sendAlert } from '../alerts/sendAlert';
-import { eventOfAlertJob } from '../store/alertJobs';
+import { eventOfAlertJob } from '../store/pro/alertJobs';
 import type { FunctionSetup } from './setup';
 
 const JOB_PATH = 'alertJobs/{eventId}' satisfies `${Collection}/${string}`;

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { emulatorDatabase } from '../../test-utils/emulatorDatabase';
 import { countUsage } from '../../test-utils/usage';
-import { Lease } from '../lease';
+import { Lease } from '../ticks/lease';
 import { planBlobWrites, readBlob } from './blobs';
 
 const addressOf = (serial) => ({

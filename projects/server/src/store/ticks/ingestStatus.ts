@@ -1,4 +1,4 @@
-import type { Database } from './database';
+import type { Database } from '../database';
 import { readManifest } from './manifest';
 
 /** Null until the first tick. Data counts when a tick held any report. */

@@ -4,8 +4,8 @@ import {
   type DigestEntry,
   type EventTraits,
   type ListPosition,
-} from '../events/digestEntry';
-import type { Selection } from '../events/selection';
+} from '../../events/digestEntry';
+import type { Selection } from '../../events/selection';
 
 /** A run of digest entries, oldest first, in columns: a month of the world is scanned without an object for each. */
 export interface DigestPage {

@@ -1,8 +1,8 @@
 import { distanceKm, KM_PER_DEG, type Blip, type LatLon } from '@oddtrack/shared';
 import { LRUCache } from 'lru-cache';
-import type { Database, PlannedWrite } from './database';
-import { readManifest, type Manifest, type SkyEdition } from './manifest';
-import { createListReader, planBlobWrites, type BlobAddress, type Edition } from './packing/blobs';
+import type { Database, PlannedWrite } from '../database';
+import { readManifest, type Manifest, type SkyEdition } from '../ticks/manifest';
+import { createListReader, planBlobWrites, type BlobAddress, type Edition } from '../packing/blobs';
 
 // The sky is cut into bands of latitude with equally many aircraft. A band has no seam at 180° or at a pole.
 const MAX_BANDS = 8;

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { emulatorDatabase } from '../test-utils/emulatorDatabase';
-import { interceptWrites } from '../test-utils/interceptRequests';
+import { emulatorDatabase } from '../../test-utils/emulatorDatabase';
+import { interceptWrites } from '../../test-utils/interceptRequests';
 import { Lease, LeaseLostError } from './lease';
 import { EMPTY_MANIFEST, readManifest } from './manifest';
 

@@ -1,5 +1,5 @@
-import type { DigestEntry, EventList, ListPosition } from '../events/digestEntry';
-import { collectionOf, purgeTimeOf, type Database, type PlannedWrite } from './database';
+import type { DigestEntry, EventList, ListPosition } from '../../events/digestEntry';
+import { collectionOf, purgeTimeOf, type Database, type PlannedWrite } from '../database';
 import { packPage, unpackPage, type DigestPage, type PackedPage } from './digestPage';
 
 const collection = 'eventDigests';

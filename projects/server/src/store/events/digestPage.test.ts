@@ -2,8 +2,8 @@ import { createHash } from 'node:crypto';
 import { AIRCRAFT_CATEGORIES, CONTINENTS, RULE_IDS } from '@oddtrack/shared';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { comparePositions } from '../events/digestEntry';
-import { EVERY_EVENT } from '../events/selection';
+import { comparePositions } from '../../events/digestEntry';
+import { EVERY_EVENT } from '../../events/selection';
 import { packPage, scanPage, unpackPage } from './digestPage';
 import { DIGEST_PAGE_ENTRIES } from './eventWrites';
 

@@ -5,10 +5,10 @@ import {
   positionOf,
   type DigestEntry,
   type EventList,
-} from '../events/digestEntry';
-import { storyIdOf } from '../events/storyId';
-import { createBriefCache } from '../lib/briefCache';
-import type { Database } from './database';
+} from '../../events/digestEntry';
+import { storyIdOf } from '../../events/storyId';
+import { createBriefCache } from '../../lib/briefCache';
+import type { Database } from '../database';
 import { readDigestIndex, readDigestPages, type DigestIndex, type PageRef } from './digestDocuments';
 import { scanPage, type DigestQuery } from './digestPage';
 import { createDocumentCache } from './documentCache';

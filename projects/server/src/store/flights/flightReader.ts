@@ -1,9 +1,9 @@
 import { flightSchema, type Flight, type TrackPoint } from '@oddtrack/shared';
-import { collectionOf, type Database } from './database';
+import { collectionOf, type Database } from '../database';
 import { pageAddress, pageOf, type FlightDocument, type TrackPage } from './flightWrites';
 import { readLivePoints } from './livePoints';
-import { controlDocument, manifestOf, readManifest, type Manifest } from './manifest';
-import { decodeTrack } from './packing/trackCodec';
+import { controlDocument, manifestOf, readManifest, type Manifest } from '../ticks/manifest';
+import { decodeTrack } from '../packing/trackCodec';
 
 /** Several times what the busiest helicopter flies in a day. */
 const MAX_FOUND_LEGS = 300;

@@ -1,8 +1,8 @@
 import { HOUR_S, MINUTE_S, TICK_S, toTrackRow, type FlightEvent, type TrackRow } from '@oddtrack/shared';
-import { storyIdOf } from '../events/storyId';
-import { createBriefCache } from '../lib/briefCache';
-import type { Database } from './database';
-import { readFlight } from './flights';
+import { storyIdOf } from '../../events/storyId';
+import { createBriefCache } from '../../lib/briefCache';
+import type { Database } from '../database';
+import { readFlight } from '../flights/flightReader';
 
 /** Shows how the aircraft came to the event and how it left. */
 const AROUND_S = 2 * MINUTE_S;

@@ -1,6 +1,6 @@
 import { DAY_S, HOUR_S, parseRecordId, type Flight } from '@oddtrack/shared';
 import { searchKeysOfFlight } from '@oddtrack/shared/reference/flightKeys';
-import { purgeTimeOf, type PlannedWrite } from './database';
+import { purgeTimeOf, type PlannedWrite } from '../database';
 
 /**
  * The stretch of track that one document holds: the first page is in the flight's own, and the rest in `trackPages`.

@@ -1,10 +1,10 @@
 import { fromTrackRow, type TrackPoint, type TrackRow } from '@oddtrack/shared';
-import type { Database, PlannedWrite } from './database';
+import type { Database, PlannedWrite } from '../database';
 import type { TrackChunk } from './flightWrites';
-import type { Manifest, PointsEdition } from './manifest';
-import { createListReader, planBlobWrites, readBlob, type BlobAddress, type Edition } from './packing/blobs';
-import { dealIntoShards, shardOf } from './packing/shards';
-import { decodeTrack, type EncoderState } from './packing/trackCodec';
+import type { Manifest, PointsEdition } from '../ticks/manifest';
+import { createListReader, planBlobWrites, readBlob, type BlobAddress, type Edition } from '../packing/blobs';
+import { dealIntoShards, shardOf } from '../packing/shards';
+import { decodeTrack, type EncoderState } from '../packing/trackCodec';
 
 // Points that have not reached their flight's document yet: those up to the checkpoint, then each tick's tail.
 

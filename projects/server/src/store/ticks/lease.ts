@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Timestamp } from 'firebase-admin/firestore';
 import { splitIntoCommits } from './commitSize';
-import { collectionOf, type Database, type PlannedWrite } from './database';
+import { collectionOf, type Database, type PlannedWrite } from '../database';
 import { controlDocument, EMPTY_MANIFEST, manifestOf, type Manifest } from './manifest';
 
 const RETRY_DELAYS_MS = [100, 500, 2_000];

@@ -1,7 +1,7 @@
 import { eventSchema, type FlightEvent } from '@oddtrack/shared';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
-import { isAlertDue } from '../alerts/dueTime';
-import { purgeTimeOf, type PlannedWrite } from './database';
+import { isAlertDue } from '../../alerts/dueTime';
+import { purgeTimeOf, type PlannedWrite } from '../database';
 
 /** A job has its event's id, and only its creation starts the sender, so an event that comes again starts nothing. */
 export function planAlertWrites(events: FlightEvent[], nowS: number): PlannedWrite[] {

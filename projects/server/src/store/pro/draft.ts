@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { GrpcStatus, type DocumentSnapshot } from 'firebase-admin/firestore';
-import type { AlertLog } from '../alerts/allowance';
-import { topicsOfInstall } from '../alerts/topics';
-import type { Install, Subscription } from '../pro/types';
-import { collectionOf, type Database } from './database';
+import type { AlertLog } from '../../alerts/allowance';
+import { topicsOfInstall } from '../../alerts/topics';
+import type { Install, Subscription } from '../../pro/types';
+import { collectionOf, type Database } from '../database';
 
 interface Records {
   installs: Install;

@@ -6,10 +6,10 @@ import {
   type DigestEntry,
   type EventList,
   type ListPosition,
-} from '../events/digestEntry';
-import { EVERY_EVENT } from '../events/selection';
-import { groupBy } from '../lib/groupBy';
-import type { Database, PlannedWrite } from './database';
+} from '../../events/digestEntry';
+import { EVERY_EVENT } from '../../events/selection';
+import { groupBy } from '../../lib/groupBy';
+import type { Database, PlannedWrite } from '../database';
 import {
   indexWrite,
   pageDeletion,

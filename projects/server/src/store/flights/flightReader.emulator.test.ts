@@ -2,12 +2,12 @@ import { HOUR_S, toTrackRow } from '@oddtrack/shared';
 import { searchKeysOfQuery } from '@oddtrack/shared/reference/flightKeys';
 import { SAMPLE_TIME } from '@oddtrack/shared/test-utils/samples';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { backfill } from '../ingest/backfill';
-import { emulatorDatabase } from '../test-utils/emulatorDatabase';
-import { ingestBatches } from '../test-utils/ingestBatches';
-import { batchesBetween, cruising, heardBetween, landing, tracksOf } from '../test-utils/traffic';
-import { countUsage } from '../test-utils/usage';
-import { findFlights, readFlight } from './flights';
+import { backfill } from '../../ingest/backfill';
+import { emulatorDatabase } from '../../test-utils/emulatorDatabase';
+import { ingestBatches } from '../../test-utils/ingestBatches';
+import { batchesBetween, cruising, heardBetween, landing, tracksOf } from '../../test-utils/traffic';
+import { countUsage } from '../../test-utils/usage';
+import { findFlights, readFlight } from './flightReader';
 
 async function readCold(db, read) {
   const cold = emulatorDatabase(db.projectId);

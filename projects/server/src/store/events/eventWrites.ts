@@ -1,9 +1,9 @@
 import { MINUTE_S, type FlightEvent } from '@oddtrack/shared';
 import { LRUCache } from 'lru-cache';
-import { digestEntryOf, listOf, positionOf } from '../events/digestEntry';
-import { storyIdOf } from '../events/storyId';
-import { groupBy } from '../lib/groupBy';
-import type { Database, PlannedWrite } from './database';
+import { digestEntryOf, listOf, positionOf } from '../../events/digestEntry';
+import { storyIdOf } from '../../events/storyId';
+import { groupBy } from '../../lib/groupBy';
+import type { Database, PlannedWrite } from '../database';
 import { readDigestIndex, type DigestIndex } from './digestDocuments';
 import { createDigestPlanner, type DigestChange } from './digestWrites';
 import { readStories, storyWrite, type Story } from './storyDocuments';

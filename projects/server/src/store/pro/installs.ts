@@ -1,5 +1,5 @@
-import type { Install } from '../pro/types';
-import { collectionOf, type Database } from './database';
+import type { Install } from '../../pro/types';
+import { collectionOf, type Database } from '../database';
 
 /** Pages in order of id. */
 export async function* installsListeningTo(db: Database, topics: string[], pageSize: number) {

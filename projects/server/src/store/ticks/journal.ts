@@ -1,6 +1,6 @@
-import type { ReportBatch } from '../detector/report';
-import type { Database, PlannedWrite } from './database';
-import { planBlobWrites, readBlob, type BlobAddress, type Edition } from './packing/blobs';
+import type { ReportBatch } from '../../detector/report';
+import type { Database, PlannedWrite } from '../database';
+import { planBlobWrites, readBlob, type BlobAddress, type Edition } from '../packing/blobs';
 
 const addressOf = (edition: Edition): BlobAddress => ({ collection: 'journal', edition, name: 'batch' });
 

@@ -1,15 +1,15 @@
 import { DAY_S, HOUR_S, MINUTE_S, WINDOW_S } from '@oddtrack/shared';
 import { describe, expect, it } from 'vitest';
-import { EVENT_LISTS } from '../events/digestEntry';
-import { EVERY_EVENT } from '../events/selection';
-import { idsOf, newEvent, newFlight, NOW } from '../test-utils/records';
-import { emulatorDatabase } from '../test-utils/emulatorDatabase';
-import { commitWrites, storedEvents, storeEvents } from '../test-utils/storedEvents';
+import { EVENT_LISTS } from '../../events/digestEntry';
+import { EVERY_EVENT } from '../../events/selection';
+import { idsOf, newEvent, newFlight, NOW } from '../../test-utils/records';
+import { emulatorDatabase } from '../../test-utils/emulatorDatabase';
+import { commitWrites, storedEvents, storeEvents } from '../../test-utils/storedEvents';
 import { readDigestIndex, readDigestPages } from './digestDocuments';
 import { scanPage } from './digestPage';
 import { createEventReader } from './eventReader';
 import { createEventPlanner } from './eventWrites';
-import { purgeExpired } from './purge';
+import { purgeExpired } from '../purge';
 
 const EVERYTHING = { selection: EVERY_EVENT, fromS: 0 };
 

@@ -1,10 +1,10 @@
 import { HOUR_S } from '@oddtrack/shared';
-import type { Detector, SavedState } from '../detector/types';
-import type { Database, PlannedWrite } from './database';
-import { planOpenChunks, type OpenChunk } from './livePoints';
+import type { Detector, SavedState } from '../../detector/types';
+import type { Database, PlannedWrite } from '../database';
+import { planOpenChunks, type OpenChunk } from '../flights/livePoints';
 import { editionAfter, type Manifest } from './manifest';
-import { planBlobWrites, readBlob, type BlobAddress, type Edition } from './packing/blobs';
-import { shardOf } from './packing/shards';
+import { planBlobWrites, readBlob, type BlobAddress, type Edition } from '../packing/blobs';
+import { shardOf } from '../packing/shards';
 
 /** State is saved and restored a slice at a time, so that there is never a second whole copy in memory. */
 const SLICES = [0, 1, 2, 3, 4, 5, 6, 7];

@@ -1,4 +1,4 @@
-import type { PlannedWrite } from './database';
+import type { PlannedWrite } from '../database';
 
 /** With the manifest, a commit stays under the 4 MiB of a gRPC message. */
 const MAX_COMMIT_BYTES = 3.5 * 2 ** 20;

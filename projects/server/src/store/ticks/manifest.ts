@@ -1,6 +1,6 @@
 import type { DocumentReference, DocumentSnapshot } from 'firebase-admin/firestore';
-import { collectionOf, type Database } from './database';
-import type { Edition } from './packing/blobs';
+import { collectionOf, type Database } from '../database';
+import type { Edition } from '../packing/blobs';
 
 /** An edition that holds points of live flights, dealt into shards by flight. */
 export interface PointsEdition extends Edition {

@@ -1,5 +1,5 @@
-import type { Subscription } from '../pro/types';
-import { collectionOf, type Database } from './database';
+import type { Subscription } from '../../pro/types';
+import { collectionOf, type Database } from '../database';
 
 /** The longest overdue come first. */
 export async function subscriptionsDue(db: Database, dueByS: number, limit: number): Promise<Subscription[]> {

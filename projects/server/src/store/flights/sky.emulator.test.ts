@@ -1,9 +1,9 @@
 import { distanceKm, travel } from '@oddtrack/shared';
 import { beforeAll, expect, test, vi } from 'vitest';
-import { emulatorDatabase } from '../test-utils/emulatorDatabase';
-import { countUsage } from '../test-utils/usage';
-import { Lease } from './lease';
-import { editionAfter } from './manifest';
+import { emulatorDatabase } from '../../test-utils/emulatorDatabase';
+import { countUsage } from '../../test-utils/usage';
+import { Lease } from '../ticks/lease';
+import { editionAfter } from '../ticks/manifest';
 import { createSkyReader, planSky } from './sky';
 
 const CENTRES = {

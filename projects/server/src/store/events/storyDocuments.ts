@@ -1,7 +1,7 @@
 import { deflateSync, inflateSync } from 'node:zlib';
 import type { FlightEvent } from '@oddtrack/shared';
-import { positionOf } from '../events/digestEntry';
-import { collectionOf, purgeTimeOf, type Database, type PlannedWrite } from './database';
+import { positionOf } from '../../events/digestEntry';
+import { collectionOf, purgeTimeOf, type Database, type PlannedWrite } from '../database';
 
 /** One document of `events`: a flight's events together, so that they cost one read and change in one write. */
 export interface Story {
