@@ -1,9 +1,12 @@
+import { MINUTE_S } from '@oddtrack/shared';
 import type { DigestEntry, EventList, ListPosition } from '../../events/digestEntry';
 import { collectionOf, purgeTimeOf, type Database, type PlannedWrite } from '../database';
 import { packPage, unpackPage, type DigestPage, type PackedPage } from './digestPage';
 
 const collection = 'eventDigests';
 const INDEX_ID = 'index';
+/** Far longer than any reader holds an index. */
+const RETIRED_PAGE_KEPT_S = 10 * MINUTE_S;
 
 /** A page holds its list's entries from `first` up to the next page's `first`. */
 export interface PageRef {
@@ -43,6 +46,11 @@ export function indexWrite({ lists, writtenAt }: DigestIndex): PlannedWrite {
 export function pageWrite({ id, first, writtenAt }: PageRef, entries: DigestEntry[]): PlannedWrite {
   const purgeAt = purgeTimeOf((entries.at(-1) ?? first).listedAt);
   return { kind: 'set', collection, id, data: { ...packPage(entries), writtenAt, purgeAt } };
+}
+
+/** For a page that was cut into new ones. Left alone, it would keep its oldest entries past their 30 days. */
+export function pageRetirement(id: string, nowS: number): PlannedWrite {
+  return { kind: 'merge', collection, id, data: { purgeAt: nowS + RETIRED_PAGE_KEPT_S } };
 }
 
 export function pageDeletion(id: string): PlannedWrite {

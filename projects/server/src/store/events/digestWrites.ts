@@ -13,6 +13,7 @@ import type { Database, PlannedWrite } from '../database';
 import {
   indexWrite,
   pageDeletion,
+  pageRetirement,
   pageWrite,
   readDigestPages,
   type DigestIndex,
@@ -56,11 +57,12 @@ export function createDigestPlanner(db: Database, pageEntries: number) {
     }
 
     const pages: { ref: PageRef; entries: DigestEntry[] }[] = [];
-    const emptiedIds: string[] = [];
+    const removals: PlannedWrite[] = [];
     for (const [ref, pageChanges] of changesByPage) {
       const all = applyChanges(ref ? await entriesOf(ref) : [], pageChanges, keepFromS);
-      if (ref && all.length === 0) emptiedIds.push(ref.id);
+      if (ref && all.length === 0) removals.push(pageDeletion(ref.id));
       const isCut = all.length > pageEntries * PAGE_SLACK;
+      if (ref && isCut) removals.push(pageRetirement(ref.id, writtenAt));
       for (let first = all[0]; first; first = all[0]) {
         // The parts of a cut page get new ids, which leaves it whole for readers who hold the index from before.
         const id = ref && !isCut ? ref.id : `${list}-${writtenAt}-${pages.length}`;
@@ -72,7 +74,7 @@ export function createDigestPlanner(db: Database, pageEntries: number) {
     }
 
     const nextRefs = [...refs.filter((ref) => !changesByPage.has(ref)), ...pages.map(({ ref }) => ref)];
-    return { list, refs: nextRefs.sort((a, b) => comparePositions(a.first, b.first)), pages, emptiedIds };
+    return { list, refs: nextRefs.sort((a, b) => comparePositions(a.first, b.first)), pages, removals };
   }
 
   /** The writes come in an order that can be cut anywhere: the index never names a page that is not there. */
@@ -82,8 +84,8 @@ export function createDigestPlanner(db: Database, pageEntries: number) {
       EVENT_LISTS.map((list) => planList(list, index.lists[list], changesByList.get(list) ?? [], writtenAt)),
     );
     const pages = plans.flatMap((plan) => plan.pages);
-    const emptiedIds = plans.flatMap((plan) => plan.emptiedIds);
-    if (pages.length === 0 && emptiedIds.length === 0) return { index, writes: [] };
+    const removals = plans.flatMap((plan) => plan.removals);
+    if (pages.length === 0 && removals.length === 0) return { index, writes: [] };
 
     const next: DigestIndex = { lists: { ...index.lists }, writtenAt };
     for (const { list, refs } of plans) next.lists[list] = refs;
@@ -91,7 +93,7 @@ export function createDigestPlanner(db: Database, pageEntries: number) {
     const writes: PlannedWrite[] = [
       ...pages.map(({ ref, entries }) => pageWrite(ref, entries)),
       indexWrite(next),
-      ...emptiedIds.map(pageDeletion),
+      ...removals,
     ];
     return { index: next, writes };
   };

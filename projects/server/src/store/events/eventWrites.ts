@@ -1,4 +1,4 @@
-import { MINUTE_S, type FlightEvent } from '@oddtrack/shared';
+import type { FlightEvent } from '@oddtrack/shared';
 import { LRUCache } from 'lru-cache';
 import { digestEntryOf, listOf, positionOf } from '../../events/digestEntry';
 import { storyIdOf } from '../../events/storyId';
@@ -10,8 +10,6 @@ import { readStories, storyWrite, type Story } from './storyDocuments';
 
 /** A month of the world is then about 115 pages, and a page stays under 1 MiB even if every id is as long as ids can be. */
 export const DIGEST_PAGE_ENTRIES = 8_000;
-/** Light aircraft circling are most of the world's changes, and few people watch their minutes count up. */
-const ROUTINE_GROWTH_EVERY_S = 5 * MINUTE_S;
 const REMEMBERED_STORIES = 2_000;
 const NO_STORY: Story = { events: [], writtenAt: 0 };
 
@@ -22,7 +20,6 @@ const NO_STORY: Story = { events: [], writtenAt: 0 };
 export function createEventPlanner(db: Database, pageEntries = DIGEST_PAGE_ENTRIES) {
   const planDigest = createDigestPlanner(db, pageEntries);
   const remembered = new LRUCache<string, Story>({ max: REMEMBERED_STORIES });
-  const unwritten = new Map<string, FlightEvent>();
   let index: DigestIndex | undefined;
 
   async function loadStories(eventIds: string[]): Promise<Map<string, Story>> {
@@ -35,32 +32,27 @@ export function createEventPlanner(db: Database, pageEntries = DIGEST_PAGE_ENTRI
   }
 
   async function plan(events: FlightEvent[], nowS: number): Promise<PlannedWrite[]> {
-    for (const event of events) unwritten.set(event.id, event);
-    const waiting = [...unwritten.values()];
+    const changedById = new Map(events.map((event) => [event.id, event]));
+    const changed = [...changedById.values()];
     index ??= await readDigestIndex(db);
     const writtenAt = Math.max(Math.floor(nowS), index.writtenAt + 1);
-    const stories = await loadStories(waiting.flatMap((event) => [event.id, ...memberIdsOf(event)]));
+    const stories = await loadStories(changed.flatMap((event) => [event.id, ...memberIdsOf(event)]));
     const stored = (id: string) => stories.get(storyIdOf(id))?.events.find((event) => event.id === id);
 
     const changedStories = new Map<string, Story>();
-    const due: FlightEvent[] = [];
-    for (const [storyId, changed] of groupBy(waiting, ({ id }) => storyIdOf(id))) {
-      const story = stories.get(storyId) ?? NO_STORY;
-      const isRecent = writtenAt - story.writtenAt < ROUTINE_GROWTH_EVERY_S;
-      if (isRecent && changed.every((event) => isRoutineGrowth(stored(event.id), event))) continue;
-      const latest = new Map([...story.events, ...changed].map((event) => [event.id, event]));
+    for (const [storyId, ofStory] of groupBy(changed, ({ id }) => storyIdOf(id))) {
+      const { events: before } = stories.get(storyId) ?? NO_STORY;
+      const latest = new Map([...before, ...ofStory].map((event) => [event.id, event]));
       changedStories.set(storyId, { events: [...latest.values()], writtenAt });
-      due.push(...changed);
     }
 
-    const changes = due.flatMap((event) => {
-      const members = memberIdsOf(event).flatMap((id) => unwritten.get(id) ?? stored(id) ?? []);
+    const changes = changed.flatMap((event) => {
+      const members = memberIdsOf(event).flatMap((id) => changedById.get(id) ?? stored(id) ?? []);
       return [...unlisting(stored(event.id)), ...listing(event, members, writtenAt)];
     });
     const digest = await planDigest(index, changes, writtenAt);
 
     index = digest.index;
-    for (const { id } of due) unwritten.delete(id);
     for (const [id, story] of [...stories, ...changedStories]) remembered.set(id, story);
     // Stories go last: until they are written, they tell a new planner where each event was listed before.
     return [...digest.writes, ...[...changedStories].map(([id, story]) => storyWrite(id, story))];
@@ -71,23 +63,6 @@ export function createEventPlanner(db: Database, pageEntries = DIGEST_PAGE_ENTRI
 
 function memberIdsOf(event: FlightEvent): string[] {
   return event.ruleId === 'airport_cluster' ? event.facts.eventIds : [];
-}
-
-function isRoutineGrowth(before: FlightEvent | undefined, after: FlightEvent): boolean {
-  const standingOf = ({
-    state,
-    routineReason,
-    confirmedAt,
-    airportIcao,
-    flight,
-    otherRuleIds,
-  }: FlightEvent) => [state, routineReason, confirmedAt, airportIcao, flight?.status, ...otherRuleIds].join();
-  return (
-    before !== undefined &&
-    listOf(after) === 'routine' &&
-    after.windowEnd > before.windowEnd &&
-    standingOf(before) === standingOf(after)
-  );
 }
 
 function unlisting(event: FlightEvent | undefined): DigestChange[] {
