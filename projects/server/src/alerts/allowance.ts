@@ -30,7 +30,7 @@ export function logWithAlert(
   return {
     id: installId,
     alerts: [...alerts, { eventId: event.id, sentAt: nowS }],
-    purgeAt: purgeTimeOf(nowS),
+    purgeAt: purgeTimeOf(alerts[0]?.sentAt ?? nowS),
   };
 }
 

@@ -2,6 +2,7 @@ import { DAY_S, HOUR_S, MINUTE_S, travel } from '@oddtrack/shared';
 import { findAirport } from '@oddtrack/shared/reference/airports';
 import { describe, expect, test } from 'vitest';
 import { planAlertWrites } from '../store/pro/alertJobs';
+import { purgeExpired } from '../store/purge';
 import { MILITARY, startProServer } from '../test-utils/proServer';
 import { seedSubscribers } from '../../../../dev/store/subscribers';
 import { sendAlertsFunction } from '../triggers/sendAlerts';
@@ -13,6 +14,7 @@ describe('who is alerted', () => {
     await newSubscriber({ alertMilitary: true, pushToken: 'feet' });
     await newSubscriber({ alertMilitary: true, pushToken: 'metres', units: { altitude: 'm', speed: 'kmh' } });
     const event = newEvent('high_flyer', MILITARY);
+    event.place = { ...event.place, from: undefined };
     const [{ collection, id, data }] = planAlertWrites([event], world.nowS);
     const job = services.db.collection(collection).doc(id);
     await job.set(data);
@@ -170,4 +172,14 @@ describe('push tokens', () => {
     await alert();
     expect((await phone.stored()).settings.pushToken).toBe('new');
   });
+});
+
+test('no record of a sent alert outlasts 30 days', async () => {
+  const { services, world, newSubscriber, alert } = await startProServer();
+  await newSubscriber();
+  await alert();
+  world.nowS += 2 * DAY_S;
+  await alert();
+  expect(await purgeExpired(services.db, world.nowS + 28 * DAY_S)).toBe(0);
+  expect(await purgeExpired(services.db, world.nowS + 28 * DAY_S + 1)).toBe(1);
 });

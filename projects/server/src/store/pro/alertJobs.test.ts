@@ -29,7 +29,7 @@ test.each([
   ['an airport cluster', 'airport_cluster', {}],
 ])('%s gets a job', (_name, ruleId, overrides) => {
   expect(jobsFor(ruleId, overrides)).toMatchObject([
-    { collection: 'alertJobs', data: { event: { ruleId } } },
+    { collection: 'alertJobs', data: { event: expect.stringContaining(`"ruleId":"${ruleId}"`) } },
   ]);
 });
 

@@ -8,9 +8,13 @@ export function planAlertWrites(events: FlightEvent[], nowS: number): PlannedWri
   const purgeAt = purgeTimeOf(nowS);
   return events
     .filter((event) => isAlertDue(event, nowS))
-    .map((event) => ({ collection: 'alertJobs', id: event.id, kind: 'set', data: { event, purgeAt } }));
+    .map((event) => {
+      // As JSON, because Firestore would refuse the whole tick over one undefined field.
+      const data = { event: JSON.stringify(event), purgeAt };
+      return { collection: 'alertJobs', id: event.id, kind: 'set', data };
+    });
 }
 
 export function eventOfAlertJob(job: DocumentSnapshot): FlightEvent {
-  return eventSchema.parse(job.get('event'));
+  return eventSchema.parse(JSON.parse(job.get('event') as string));
 }
