@@ -2,6 +2,7 @@ import { gzipSync } from 'node:zlib';
 import { SAMPLE_TIME } from '@oddtrack/shared/test-utils/samples';
 import * as logger from 'firebase-functions/logger';
 import { beforeEach, expect, test, vi } from 'vitest';
+import * as downloads from '../services/download';
 import { startFeedServer } from '../test-utils/feedServer';
 import { cruising, snapshotAt } from '../test-utils/traffic';
 import { FeedPoller } from './feedPoller';
@@ -113,6 +114,11 @@ test('a slow feed holds no tick up, is not called twice at once, and joins a lat
 });
 
 test('a feed that hangs, before or within its body, is given up and called again', async () => {
+  const { download } = downloads;
+  const hurried = vi.spyOn(downloads, 'download');
+  hurried.mockImplementation((url, options) =>
+    download(url, { ...options, timeoutMs: options.timeoutMs / 16 }),
+  );
   server.answers.mute = () => {};
   server.answers.stalled = (response) => response.write('{"now":');
   const poller = pollerOf([server.feed('mute'), server.feed('stalled')]);
@@ -122,6 +128,7 @@ test('a feed that hangs, before or within its body, is given up and called again
     30_000,
   );
 
+  hurried.mockRestore();
   server.answers.mute = server.answers.stalled = undefined;
   expect(sourcesOf(await pollBetween(poller, 10)).sort()).toEqual(['mute', 'stalled']);
 });

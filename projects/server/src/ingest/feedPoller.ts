@@ -11,17 +11,20 @@ import { Backoff } from './backoff';
 const STRAGGLER_WAIT_MS = 1_500;
 /** How long a tick waits for any report at all. */
 const MAX_WAIT_MS = 6_000;
+/** A run's last calls get this long, which ends it before the next minute's begins. */
+const LAST_CALLS_WAIT_MS = 9_000;
 
 const pause = (ms: number) => sleep(ms, undefined, { ref: false });
 
 /** Calls the feeds side by side, and each feed's URLs one at a time. A reply that misses its tick joins the next. */
 export class FeedPoller {
   private readonly backoff: Backoff;
-  private readonly busyFeeds = new Set<FeedSettings>();
+  private readonly callsUnderWay = new Map<FeedSettings, Promise<void>>();
   /** Each feed's URLs, the longest unanswered first, so that a rate limit does not starve the last ones. */
   private readonly queues: Map<FeedSettings, Set<string>>;
   private readonly replies: Report[][] = [];
   private onReply = () => {};
+  private polledAtMs = 0;
 
   constructor(
     private readonly services: Pick<ServerServices, 'clock' | 'feeds' | 'userAgent'>,
@@ -33,7 +36,14 @@ export class FeedPoller {
 
   async poll(beatS: number): Promise<ReportBatch> {
     const firstReply = new Promise<void>((resolve) => (this.onReply = resolve));
-    const rounds = Array.from(this.queues, ([feed, queue]) => this.callFeed(feed, queue, beatS));
+    this.polledAtMs = performance.now();
+    const rounds = [...this.queues]
+      .filter(([feed]) => !this.callsUnderWay.has(feed))
+      .map(([feed, queue]) => {
+        const round = this.callFeed(feed, queue, beatS).finally(() => this.callsUnderWay.delete(feed));
+        this.callsUnderWay.set(feed, round);
+        return round;
+      });
     await Promise.race([
       Promise.all(rounds),
       Promise.all([firstReply, pause(STRAGGLER_WAIT_MS)]),
@@ -45,13 +55,17 @@ export class FeedPoller {
     return { nowS: Math.max(beatS, Math.floor(await this.services.clock.nowS())), reports };
   }
 
+  /** A function that has returned gets no CPU, so a call left under way would time out and lose its reports. */
+  async finishCalls(): Promise<void> {
+    const leftMs = Math.max(0, this.polledAtMs + LAST_CALLS_WAIT_MS - performance.now());
+    await Promise.race([Promise.all(this.callsUnderWay.values()), pause(leftMs)]);
+  }
+
   pauses(): FeedPauses {
     return { ...this.backoff.pauses };
   }
 
   private async callFeed(feed: FeedSettings, queue: Set<string>, beatS: number): Promise<void> {
-    if (this.busyFeeds.has(feed)) return;
-    this.busyFeeds.add(feed);
     // A URL that failed last time may hang again, and must not keep the sound ones waiting.
     const failuresOf = (url: string) => this.backoff.failuresOf(feed, url);
     for (const url of [...queue].sort((a, b) => failuresOf(a) - failuresOf(b))) {
@@ -72,6 +86,5 @@ export class FeedPoller {
         });
       }
     }
-    this.busyFeeds.delete(feed);
   }
 }

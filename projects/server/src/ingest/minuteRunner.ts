@@ -62,5 +62,6 @@ async function runMinute(services: IngestServices, memory: Memory): Promise<unkn
       await clock.sleepUntil(beat);
     }
   }
+  await poller.finishCalls();
   return failures;
 }
