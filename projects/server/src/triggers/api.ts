@@ -9,7 +9,8 @@ const MAX_INSTANCES = 20;
 export function apiFunction({ services, secrets }: FunctionSetup) {
   const api = once(() => createApi(services()));
   return onRequest(
-    { invoker: 'public', memory: '512MiB', maxInstances: MAX_INSTANCES, secrets },
+    // The loaded code and full caches would leave too little of 512 MiB for 80 requests at once.
+    { invoker: 'public', memory: '1GiB', maxInstances: MAX_INSTANCES, secrets },
     (request, response) => {
       api()(request, response);
     },
