@@ -1,7 +1,6 @@
 import { SAMPLE_TIME } from '@oddtrack/shared/test-utils/samples';
 import { beforeAll, expect, test } from 'vitest';
 import { readFlight } from '../store/flights/flightReader';
-import { readIngestStatus } from '../store/ticks/ingestStatus';
 import { readManifest } from '../store/ticks/manifest';
 import { createSkyReader } from '../store/flights/sky';
 import { emulatorDatabase } from '../test-utils/emulatorDatabase';
@@ -31,13 +30,14 @@ const TRACKS = tracksOf(batchesBetween(WATCHED, 0, 440));
 async function contentsOf(db) {
   const documentsOf = async (name) =>
     (await db.collection(name).get()).docs.map((document) => document.data());
+  const { firstDataAt, lastDataAt, latest } = await readManifest(db);
   return {
     events: await storedEvents(db),
     flights: await documentsOf('flights'),
     alertJobs: await documentsOf('alertJobs'),
     tracks: await Promise.all([...TRACKS.keys()].map(async (id) => (await readFlight(db, id)).track)),
-    sky: await createSkyReader(db)({ lat: 50, lon: 0 }, 2_000),
-    status: await readIngestStatus(db),
+    sky: await createSkyReader(db)(await readManifest(db), { lat: 50, lon: 0 }, 2_000),
+    status: { firstDataAt, lastDataAt, lastTickAt: latest.nowS },
   };
 }
 
@@ -85,7 +85,7 @@ test('ticks store every point, the events and one alert job for the emergency', 
     'confirmed hold',
     'confirmed squawk',
   ]);
-  expect(alertJobs.filter(({ event }) => event.ruleId === 'squawk')).toHaveLength(1);
+  expect(alertJobs.filter(({ event }) => JSON.parse(event).ruleId === 'squawk')).toHaveLength(1);
   expect(sky.map(({ callsign }) => callsign).sort()).toEqual(['BAW1', 'BAW2']);
   expect(status).toEqual({
     firstDataAt: SAMPLE_TIME,
@@ -114,7 +114,9 @@ test('a backfill stores the same without alerts, and ticks carry its flights on'
   await backfill(db, BATCHES.slice(0, 10));
   await backfill(db, BATCHES.slice(10, 30));
   expect((await db.collection('alertJobs').get()).size).toBe(0);
-  expect(await createSkyReader(db)({ lat: 51.3, lon: -0.45 }, 10)).toMatchObject([{ callsign: 'BAW1' }]);
+  expect(await createSkyReader(db)(await readManifest(db), { lat: 51.3, lon: -0.45 }, 10)).toMatchObject([
+    { callsign: 'BAW1' },
+  ]);
 
   await ingestBatches(db, BATCHES.slice(30));
   expect({ ...(await contentsOf(db)), alertJobs: [] }).toEqual({ ...undisturbed, alertJobs: [] });

@@ -1,7 +1,7 @@
 import { SAMPLE_TIME } from '@oddtrack/shared/test-utils/samples';
 import { expect, test, vi } from 'vitest';
 import { readFlight } from '../store/flights/flightReader';
-import { readIngestStatus } from '../store/ticks/ingestStatus';
+import { readManifest } from '../store/ticks/manifest';
 import { emulatorDatabase } from '../test-utils/emulatorDatabase';
 import { startFeedServer } from '../test-utils/feedServer';
 import { interceptWrites } from '../test-utils/interceptRequests';
@@ -114,6 +114,31 @@ test('a tick that cannot be written is reported, and the next one brings its eve
   expect((await db.collection('alertJobs').get()).size).toBe(1);
 });
 
+test('a run leaves no call under way, and a reply that missed its last tick joins the next run', async () => {
+  const { server, flightOf, startInstance, elapsedS } = await startWorld(
+    [cruising('400001')],
+    ['world', 'slow'],
+  );
+  let answered = false;
+  server.answers.slow = (response) => {
+    const isLate = elapsedS() === 50;
+    const reply = JSON.stringify(snapshotAt([heardBetween(0, 50, cruising('400002'))], server.clock.timeS));
+    setTimeout(
+      () => {
+        answered = isLate;
+        response.end(reply);
+      },
+      isLate ? 2_000 : 0,
+    );
+  };
+  const instance = startInstance();
+  await instance.run();
+  expect(answered).toBe(true);
+
+  await instance.run();
+  expect((await flightOf('400002')).times).toEqual(beats(0, 50));
+});
+
 const LAST_HEARD_ON_FINAL = heardBetween(0, 110, landing('400002', 130));
 
 test('silence on final while the feed works is a landing', async () => {
@@ -147,9 +172,9 @@ test('an outage lands nothing, makes no event, and shows in the status', async (
   expect(server.callTimes('world')).toEqual(beats(0, 120));
   expect((await flightOf('400002')).status).not.toBe('landed');
   expect(await storedEvents(db)).toEqual([]);
-  expect(await readIngestStatus(db)).toMatchObject({
+  expect(await readManifest(db)).toMatchObject({
     lastDataAt: SAMPLE_TIME + 110,
-    lastTickAt: SAMPLE_TIME + 770,
+    latest: { nowS: SAMPLE_TIME + 770 },
   });
 });
 

@@ -8,18 +8,16 @@ const MIN_OPEN_S = HOUR_S;
 /** Keeps flights that began together from being flushed together. */
 const OPEN_SPREAD_S = HOUR_S;
 
-interface Recording {
-  encoder: TrackEncoder;
-  firstT: number;
-  lastT: number;
+interface Recording extends OpenChunk {
   closesAt: number;
 }
 
-function closingTimeOf(flightId: string, firstT: number): number {
-  return Math.min(firstT + MIN_OPEN_S + shardOf(flightId, OPEN_SPREAD_S), pageEndOf(flightId, firstT));
+function recordingOf({ flightId, firstT, lastT, encoder }: OpenChunk): Recording {
+  const dueAt = firstT + MIN_OPEN_S + shardOf(flightId, OPEN_SPREAD_S);
+  return { flightId, firstT, lastT, encoder, closesAt: Math.min(dueAt, pageEndOf(flightId, firstT)) };
 }
 
-function toChunk(flightId: string, { encoder, firstT, lastT }: Recording): TrackChunk {
+function toChunk({ flightId, firstT, lastT, encoder }: Recording): TrackChunk {
   return { flightId, firstT, lastT, bytes: encoder.toBytes() };
 }
 
@@ -33,7 +31,7 @@ export class TrackRecorder {
     let recording = this.recordings.get(flightId);
     if (!recording || t >= recording.closesAt) {
       this.close(flightId);
-      recording = { encoder: new TrackEncoder(), firstT: t, lastT: t, closesAt: closingTimeOf(flightId, t) };
+      recording = recordingOf({ flightId, firstT: t, lastT: t, encoder: new TrackEncoder() });
       this.recordings.set(flightId, recording);
     }
     recording.encoder.add(point);
@@ -42,7 +40,7 @@ export class TrackRecorder {
 
   close(flightId: string): void {
     const recording = this.recordings.get(flightId);
-    if (recording) this.closed.push(toChunk(flightId, recording));
+    if (recording) this.closed.push(toChunk(recording));
     this.recordings.delete(flightId);
   }
 
@@ -51,16 +49,10 @@ export class TrackRecorder {
   }
 
   openChunks(): OpenChunk[] {
-    return Array.from(this.recordings, ([flightId, recording]) => ({
-      ...toChunk(flightId, recording),
-      encoderState: recording.encoder.state(),
-    }));
+    return [...this.recordings.values()];
   }
 
   reopen(chunks: OpenChunk[]): void {
-    for (const { flightId, firstT, lastT, bytes, encoderState } of chunks) {
-      const encoder = TrackEncoder.resume(bytes, encoderState);
-      this.recordings.set(flightId, { encoder, firstT, lastT, closesAt: closingTimeOf(flightId, firstT) });
-    }
+    for (const chunk of chunks) this.recordings.set(chunk.flightId, recordingOf(chunk));
   }
 }

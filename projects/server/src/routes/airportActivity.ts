@@ -54,11 +54,11 @@ export const airportActivityRoute: RouteFactory = (services, readers) => {
     const { nowS } = caller;
     const cluster = input.eventId ? await visibleCluster(input.eventId, icao, caller) : null;
     const fromS = Math.min(nowS - AIRPORT_LOG_SPAN_S, cluster?.windowStart ?? nowS);
-    const [entries, status] = await Promise.all([
+    const [entries, manifest] = await Promise.all([
       readers.events.entries(['notable'], { selection: holdsAndGoAroundsAt(icao), fromS }, nowS),
-      readers.ingestStatus(nowS),
+      readers.manifest(nowS),
     ]);
-    const log = { entries, firstDataAt: status?.firstDataAt ?? null };
+    const log = { entries, firstDataAt: manifest.firstDataAt };
 
     const lastHour = [nowS - HOUR_S, nowS + 1] as const;
     const recent = entries.filter((entry) => reachesInto(entry, ...lastHour));
@@ -78,7 +78,7 @@ export const airportActivityRoute: RouteFactory = (services, readers) => {
       lastHour: countAircraft(log, ...lastHour),
       usual: usualAircraft(log, ...lastHour),
       hours: chartHours(log, nowS),
-      freshness: freshnessOf(status, nowS),
+      freshness: freshnessOf(manifest, nowS),
     };
   });
 };

@@ -14,11 +14,11 @@ export const feedRoute: RouteFactory = (services, readers) =>
 
     const lists: EventList[] = filter.includeRoutine ? ['notable', 'routine'] : ['notable'];
     const query = { selection: selectionOf(filter), fromS: windowStartOf(caller), before };
-    const [page, status] = await Promise.all([
+    const [page, manifest] = await Promise.all([
       readPage(readers.events, lists, query, caller.nowS),
-      readers.ingestStatus(caller.nowS),
+      readers.manifest(caller.nowS),
     ]);
-    return { ...page, freshness: freshnessOf(status, caller.nowS) };
+    return { ...page, freshness: freshnessOf(manifest, caller.nowS) };
   });
 
 async function readPage(reader: EventReader, lists: EventList[], query: DigestQuery, nowS: number) {

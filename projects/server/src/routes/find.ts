@@ -19,8 +19,7 @@ export const findRoute: RouteFactory = (services) =>
     requireNearWindow(dayEnd, caller, 'day');
 
     const fromS = Math.max(dayStart, windowStartOf(caller));
-    const keys = searchKeysOfQuery(query);
     const flights =
-      keys.length > 0 && fromS < dayEnd ? await findFlights(services.db, keys, fromS, dayEnd) : [];
+      fromS < dayEnd ? await findFlights(services.db, searchKeysOfQuery(query), fromS, dayEnd) : [];
     return { flights, dayCutShort: fromS > dayStart };
   });

@@ -11,11 +11,11 @@ export const highlightsRoute: RouteFactory = (services, readers) => {
   const rankings = createBriefCache<ReturnType<typeof rankEvents>>({ lifeS: TICK_S, maxKeys: 2 });
 
   async function rankWorld(nowS: number) {
-    const [entries, status] = await Promise.all([
+    const [entries, manifest] = await Promise.all([
       readers.events.entries(['notable'], { selection: EVERY_EVENT, fromS: nowS - AIRPORT_LOG_SPAN_S }, nowS),
-      readers.ingestStatus(nowS),
+      readers.manifest(nowS),
     ]);
-    return rankEvents(entries, nowS, status?.firstDataAt ?? null);
+    return rankEvents(entries, nowS, manifest.firstDataAt);
   }
 
   return route(services, 'highlights', async ({ filter }, { nowS }) => {
@@ -26,7 +26,7 @@ export const highlightsRoute: RouteFactory = (services, readers) => {
       picks.map(({ entry }) => entry),
     );
     return {
-      freshness: freshnessOf(await readers.ingestStatus(nowS), nowS),
+      freshness: freshnessOf(await readers.manifest(nowS), nowS),
       highlights: picks.flatMap(({ entry, reason }) => {
         const event = events.find(({ id }) => id === entry.id);
         return event ? [{ event, reason }] : [];

@@ -13,10 +13,11 @@ const MAX_BLIP_AGE_S = 10 * MINUTE_S;
 export const radarRoute: RouteFactory = (services, readers) => {
   const readSky = createSkyReader(services.db);
   return route(services, 'radar', async (centre, { nowS }) => {
-    const [blips, status] = await Promise.all([readSky(centre, REACH_KM), readers.ingestStatus(nowS)]);
+    const manifest = await readers.manifest(nowS);
+    const blips = await readSky(manifest, centre, REACH_KM);
     return {
       blips: blips.filter(({ t }) => nowS - t <= MAX_BLIP_AGE_S),
-      freshness: freshnessOf(status, nowS),
+      freshness: freshnessOf(manifest, nowS),
       sources: creditsOf(services.feeds),
     };
   });

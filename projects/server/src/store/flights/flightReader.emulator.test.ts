@@ -98,4 +98,7 @@ test('Find gives the legs that overlap the span, oldest first', async () => {
   expect(await find(601, 4_000)).toEqual(['400002']);
   expect(await find(2_100, 2_200)).toEqual(['400002']);
   expect(await findFlights(db, [], 0, Infinity)).toEqual([]);
+
+  const findAll = (cold) => findFlights(cold, searchKeysOfQuery('BA7'), SAMPLE_TIME, SAMPLE_TIME + 6_000);
+  expect((await readCold(db, findAll)).reads).toBe(3);
 });

@@ -1,4 +1,4 @@
-import { flightSchema, type Flight, type TrackPoint } from '@oddtrack/shared';
+import { flightSchema, once, type Flight, type TrackPoint } from '@oddtrack/shared';
 import { collectionOf, type Database } from '../database';
 import { pageAddress, pageOf, type FlightDocument, type TrackPage } from './flightWrites';
 import { readLivePoints } from './livePoints';
@@ -24,7 +24,7 @@ export async function readFlight(
 
   const [stored, live] = await Promise.all([
     readStoredPoints(db, flightId, document, after),
-    readLatestPoints(db, manifestOf(control!), flight, after),
+    flight.status === 'airborne' ? readLatestPoints(db, manifestOf(control!), flight, after) : [],
   ]);
   const storedUntil = stored.at(-1)?.t ?? after;
   return {
@@ -41,22 +41,21 @@ export async function findFlights(
   toS: number,
 ): Promise<Flight[]> {
   if (keys.length === 0) return [];
-  const [found, manifest] = await Promise.all([
-    collectionOf(db, 'flights')
-      .where('searchKeys', 'array-contains-any', keys)
-      .where('firstSeen', '<', toS)
-      .where('seenUntil', '>=', fromS)
-      .orderBy('firstSeen')
-      .orderBy('seenUntil')
-      .select('flight')
-      .limit(MAX_FOUND_LEGS)
-      .get(),
-    readManifest(db),
-  ]);
+  const found = await collectionOf(db, 'flights')
+    .where('searchKeys', 'array-contains-any', keys)
+    .where('firstSeen', '<', toS)
+    .where('seenUntil', '>=', fromS)
+    .orderBy('firstSeen')
+    .orderBy('seenUntil')
+    .select('flight')
+    .limit(MAX_FOUND_LEGS)
+    .get();
+  const manifest = once(() => readManifest(db));
   const flights = await Promise.all(
     found.docs.map(async (document) => {
       const flight = parseFlight(document.get('flight') as string);
-      return asOf(flight, (await readLatestPoints(db, manifest, flight, Infinity)).at(-1));
+      if (flight.status !== 'airborne') return flight;
+      return asOf(flight, (await readLatestPoints(db, await manifest(), flight, Infinity)).at(-1));
     }),
   );
   return flights.filter(({ lastSeen }) => lastSeen >= fromS);
@@ -92,7 +91,6 @@ async function readLatestPoints(
   flight: Flight,
   fromS: number,
 ): Promise<TrackPoint[]> {
-  if (flight.status !== 'airborne') return [];
   const newestPointAt = (manifest.ticks.at(-1) ?? manifest.checkpoint)?.newestPointAt ?? 0;
   const recent = await readLivePoints(db, manifest, flight.id, Math.min(fromS, newestPointAt));
   return recent.length > 0 ? recent : readLivePoints(db, manifest, flight.id, flight.lastSeen);

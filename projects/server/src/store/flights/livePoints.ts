@@ -1,10 +1,11 @@
 import { fromTrackRow, type TrackPoint, type TrackRow } from '@oddtrack/shared';
+import pMap from 'p-map';
 import type { Database, PlannedWrite } from '../database';
 import type { TrackChunk } from './flightWrites';
 import type { Manifest, PointsEdition } from '../ticks/manifest';
 import { createListReader, planBlobWrites, readBlob, type BlobAddress, type Edition } from '../packing/blobs';
 import { dealIntoShards, shardOf } from '../packing/shards';
-import { decodeTrack, type EncoderState } from '../packing/trackCodec';
+import { decodeTrack, TrackEncoder, type EncoderState } from '../packing/trackCodec';
 
 // Points that have not reached their flight's document yet: those up to the checkpoint, then each tick's tail.
 
@@ -12,14 +13,17 @@ const POINTS_PER_TAIL_SHARD = 3_000;
 const BYTES_PER_OPEN_SHARD = 400_000;
 const ENTRY_OVERHEAD_BYTES = 60;
 const CACHED_SHARDS = 64;
+const SHARDS_READ_AT_ONCE = 8;
 
 export type FlightPoint = [flightId: string, row: TrackRow];
 
-export interface OpenChunk extends TrackChunk {
-  encoderState: EncoderState;
+export interface OpenChunk extends Omit<TrackChunk, 'bytes'> {
+  encoder: TrackEncoder;
 }
 
-type StoredChunk = Omit<OpenChunk, 'flightId'>;
+interface StoredChunk extends Omit<TrackChunk, 'flightId'> {
+  encoderState: EncoderState;
+}
 
 interface PlannedPoints {
   edition: PointsEdition;
@@ -30,41 +34,45 @@ function addressOf(collection: 'tails' | 'checkpoints', edition: Edition, shard:
   return { collection, edition, name: `points${shard}` };
 }
 
-function planShards(
-  collection: 'tails' | 'checkpoints',
-  edition: PointsEdition,
-  entries: [flightId: string, value: unknown][],
-): PlannedPoints {
-  const writes = dealIntoShards(entries, edition.shardCount).flatMap((shard, index) =>
-    planBlobWrites(addressOf(collection, edition, index), shard),
-  );
-  return { edition, writes };
-}
-
 export function planTail(tick: Edition, points: FlightPoint[]): PlannedPoints {
   const shardCount = Math.ceil(points.length / POINTS_PER_TAIL_SHARD);
   const newestPointAt = points.reduce((newest, [, [t]]) => Math.max(newest, t), 0);
-  return planShards('tails', { ...tick, shardCount, newestPointAt }, points);
+  const writes = dealIntoShards(points, ([flightId]) => flightId, shardCount).flatMap((shard, index) =>
+    planBlobWrites(addressOf('tails', tick, index), shard),
+  );
+  return { edition: { ...tick, shardCount, newestPointAt }, writes };
 }
 
+function storedEntryOf({ flightId, firstT, lastT, encoder }: OpenChunk): [string, StoredChunk] {
+  return [flightId, { firstT, lastT, bytes: encoder.toBytes(), encoderState: encoder.state() }];
+}
+
+function openChunkOf([flightId, { firstT, lastT, bytes, encoderState }]: [string, StoredChunk]): OpenChunk {
+  return { flightId, firstT, lastT, encoder: TrackEncoder.resume(bytes, encoderState) };
+}
+
+/** Copies the chunks a shard at a time, so that they are never all in memory twice. */
 export function planOpenChunks(checkpoint: Edition, chunks: OpenChunk[]): PlannedPoints {
-  const totalBytes = chunks.reduce((sum, { bytes }) => sum + bytes.length + ENTRY_OVERHEAD_BYTES, 0);
+  const totalBytes = chunks.reduce(
+    (sum, { encoder }) => sum + encoder.byteLength() + ENTRY_OVERHEAD_BYTES,
+    0,
+  );
   const shardCount = Math.ceil(totalBytes / BYTES_PER_OPEN_SHARD);
   const newestPointAt = chunks.reduce((newest, { lastT }) => Math.max(newest, lastT), 0);
-  return planShards(
-    'checkpoints',
-    { ...checkpoint, shardCount, newestPointAt },
-    chunks.map(({ flightId, ...chunk }) => [flightId, chunk]),
+  const writes = dealIntoShards(chunks, ({ flightId }) => flightId, shardCount).flatMap((shard, index) =>
+    planBlobWrites(addressOf('checkpoints', checkpoint, index), shard.map(storedEntryOf)),
   );
+  return { edition: { ...checkpoint, shardCount, newestPointAt }, writes };
 }
 
 export async function readOpenChunks(db: Database, checkpoint: PointsEdition): Promise<OpenChunk[]> {
-  const shards = await Promise.all(
-    Array.from({ length: checkpoint.shardCount }, (_, shard) =>
-      readBlob<[string, StoredChunk][]>(db, addressOf('checkpoints', checkpoint, shard)),
-    ),
-  );
-  return shards.flatMap((shard) => shard ?? []).map(([flightId, chunk]) => ({ flightId, ...chunk }));
+  const readShard = async (shard: number) => {
+    const entries = await readBlob<[string, StoredChunk][]>(db, addressOf('checkpoints', checkpoint, shard));
+    return entries?.map(openChunkOf) ?? [];
+  };
+  return (
+    await pMap(Array(checkpoint.shardCount).keys(), readShard, { concurrency: SHARDS_READ_AT_ONCE })
+  ).flat();
 }
 
 const shardReaders = new WeakMap<Database, ReturnType<typeof createListReader>>();

@@ -1,9 +1,9 @@
 import { distanceKm, travel } from '@oddtrack/shared';
-import { beforeAll, expect, test, vi } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 import { emulatorDatabase } from '../../test-utils/emulatorDatabase';
 import { countUsage } from '../../test-utils/usage';
 import { Lease } from '../ticks/lease';
-import { editionAfter } from '../ticks/manifest';
+import { editionAfter, readManifest } from '../ticks/manifest';
 import { createSkyReader, planSky } from './sky';
 
 const CENTRES = {
@@ -37,22 +37,25 @@ test.each(Object.entries(CENTRES))(
   async (_, centre) => {
     const expected = BLIPS.filter((blip) => distanceKm(centre, blip) <= 100);
     expect(expected).toHaveLength(500);
-    expect(idsOf(await createSkyReader(world)(centre, 100))).toEqual(idsOf(expected));
+    expect(idsOf(await createSkyReader(world)(await readManifest(world), centre, 100))).toEqual(
+      idsOf(expected),
+    );
   },
 );
 
 test('500 clients all over the world cost the manifest and each band once', async () => {
   const usage = countUsage(world);
   const readSky = createSkyReader(world);
-  await Promise.all(Array.from({ length: 500 }, (_, index) => readSky(BLIPS[index * 26], 10)));
+  const manifest = await readManifest(world);
+  await Promise.all(Array.from({ length: 500 }, (_, index) => readSky(manifest, BLIPS[index * 26], 10)));
   expect(usage.reads).toBe(1 + 7);
 });
 
 test('a reader starts with an empty sky and follows the ticks', async () => {
   const db = emulatorDatabase();
   const readSky = createSkyReader(db);
-  expect(await readSky(CENTRES.London, 100)).toEqual([]);
+  expect(await readSky(await readManifest(db), CENTRES.London, 100)).toEqual([]);
 
   await publish(db, [BLIPS[0]]);
-  await vi.waitFor(async () => expect(await readSky(CENTRES.London, 100)).toEqual([BLIPS[0]]), 20_000);
+  expect(await readSky(await readManifest(db), CENTRES.London, 100)).toEqual([BLIPS[0]]);
 });

@@ -1,13 +1,11 @@
 import { distanceKm, KM_PER_DEG, type Blip, type LatLon } from '@oddtrack/shared';
-import { LRUCache } from 'lru-cache';
 import type { Database, PlannedWrite } from '../database';
-import { readManifest, type Manifest, type SkyEdition } from '../ticks/manifest';
+import type { Manifest, SkyEdition } from '../ticks/manifest';
 import { createListReader, planBlobWrites, type BlobAddress, type Edition } from '../packing/blobs';
 
 // The sky is cut into bands of latitude with equally many aircraft. A band has no seam at 180° or at a pole.
 const MAX_BANDS = 8;
 const MIN_BLIPS_PER_BAND = 2_000;
-const MANIFEST_CACHE_MS = 2_000;
 
 function addressOf(edition: Edition, band: number): BlobAddress {
   return { collection: 'sky', edition, name: `band${band}` };
@@ -25,17 +23,11 @@ export function planSky(tick: Edition, blips: Blip[]): { edition: SkyEdition; wr
   };
 }
 
-/** Gives the aircraft within a circle as of the last tick. However many ask, each band is read once a tick. */
-export function createSkyReader(db: Database): (centre: LatLon, radiusKm: number) => Promise<Blip[]> {
+/** Gives the aircraft within a circle as of a manifest's last tick. However many ask, each band is read once a tick. */
+export function createSkyReader(db: Database) {
   const readBand = createListReader(db, 2 * MAX_BANDS);
-  const manifests = new LRUCache<'latest', Manifest>({
-    max: 1,
-    ttl: MANIFEST_CACHE_MS,
-    fetchMethod: () => readManifest(db),
-  });
 
-  return async (centre, radiusKm) => {
-    const { latest } = await manifests.forceFetch('latest');
+  return async ({ latest }: Manifest, centre: LatLon, radiusKm: number): Promise<Blip[]> => {
     const reachDeg = radiusKm / KM_PER_DEG;
     const reads = latest?.bands.flatMap(({ south, north }, index) =>
       south <= centre.lat + reachDeg && north >= centre.lat - reachDeg

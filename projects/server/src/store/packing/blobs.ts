@@ -35,11 +35,20 @@ interface BlobPart {
 }
 
 const packr = new Packr({ moreTypes: true });
+/** Used over and over, or each slice of a checkpoint would leave its uncompressed bytes behind as garbage. */
+const arena = Buffer.allocUnsafeSlow(16e6);
 
-/** Quickly, and into one buffer: joining many small ones would double a checkpoint's memory. */
-function compress(bytes: Buffer): Buffer {
-  const chunkSize = constants.Z_MIN_CHUNK + Math.ceil(bytes.length / 2);
-  return brotliCompressSync(bytes, { chunkSize, params: { [constants.BROTLI_PARAM_QUALITY]: 1 } });
+function encode(value: unknown): Buffer {
+  packr.useBuffer(arena);
+  const packed = packr.pack(value);
+  // Into one buffer: joining many small ones would double a checkpoint's memory.
+  const chunkSize = constants.Z_MIN_CHUNK + Math.ceil(packed.length / 2);
+  const compressed = brotliCompressSync(packed, {
+    chunkSize,
+    params: { [constants.BROTLI_PARAM_QUALITY]: 1 },
+  });
+  // A copy of the exact size, since a checkpoint's blobs wait in memory for several ticks.
+  return Buffer.from(compressed);
 }
 
 function partId({ collection, edition, name }: BlobAddress, index: number): string {
@@ -47,7 +56,7 @@ function partId({ collection, edition, name }: BlobAddress, index: number): stri
 }
 
 export function planBlobWrites(address: BlobAddress, value: unknown): PlannedWrite[] {
-  const whole = compress(packr.pack(value));
+  const whole = encode(value);
   const { serial, nowS } = address.edition;
   const partCount = Math.ceil(whole.length / PART_BYTES);
   const checksum = crc32(whole);

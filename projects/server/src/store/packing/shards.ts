@@ -4,11 +4,12 @@ export function shardOf(key: string, shardCount: number): number {
   return crc32(key) % shardCount;
 }
 
-export function dealIntoShards<Entry extends [key: string, ...unknown[]]>(
-  entries: Entry[],
+export function dealIntoShards<Item>(
+  items: Item[],
+  keyOf: (item: Item) => string,
   shardCount: number,
-): Entry[][] {
-  const shards = Array.from({ length: shardCount }, (): Entry[] => []);
-  for (const entry of entries) shards[shardOf(entry[0], shardCount)]!.push(entry);
+): Item[][] {
+  const shards = Array.from({ length: shardCount }, (): Item[] => []);
+  for (const item of items) shards[shardOf(keyOf(item), shardCount)]!.push(item);
   return shards;
 }

@@ -142,6 +142,10 @@ export class TrackEncoder {
     this.predictor.advance(this.code, point);
   }
 
+  byteLength(): number {
+    return 1 + this.bits.written().length;
+  }
+
   toBytes(): Buffer {
     return Buffer.concat([Uint8Array.of(VERSION), this.bits.written()]);
   }

@@ -8,7 +8,7 @@ import { shardOf } from '../packing/shards';
 
 /** State is saved and restored a slice at a time, so that there is never a second whole copy in memory. */
 const SLICES = [0, 1, 2, 3, 4, 5, 6, 7];
-/** The history is large and changes slowly. In between, a checkpoint holds only what has changed. */
+/** The history is large and changes slowly. A checkpoint renews one slice of it at most, and holds the others' changes. */
 const HISTORY_EVERY_S = HOUR_S;
 
 interface StateSlice {
@@ -38,21 +38,22 @@ export function planCheckpoint(
 ): PlannedCheckpoint {
   const { serial: lastTick, nowS } = manifest.latest!;
   const { edition: checkpoint, writes } = planOpenChunks(editionAfter(manifest.checkpoint, nowS), openChunks);
-  const history =
-    manifest.history && nowS - manifest.history.nowS < HISTORY_EVERY_S
-      ? manifest.history
-      : editionAfter(manifest.history, nowS);
+  const dueSlice = manifest.history.findIndex((saved) => nowS - saved.nowS >= HISTORY_EVERY_S);
+  const history = SLICES.map((slice) => {
+    const saved = manifest.history[slice] ?? null;
+    return saved && slice !== dueSlice ? saved : editionAfter(saved, nowS);
+  });
 
   writes.push(...planBlobWrites(commonAddress(checkpoint), detector.saveCommon()));
-  for (const slice of SLICES) {
+  for (const [slice, edition] of history.entries()) {
     const belongs = (key: string) => shardOf(key, SLICES.length) === slice;
     const state: StateSlice = {
       aircraft: detector.saveAircraft(belongs),
-      newHistory: detector.saveHistory((key, changedAt) => changedAt >= history.nowS && belongs(key)),
+      newHistory: detector.saveHistory((key, changedAt) => changedAt >= edition.nowS && belongs(key)),
     };
     writes.push(...planBlobWrites(sliceAddress('checkpoints', checkpoint, slice), state));
-    if (history !== manifest.history) {
-      writes.push(...planBlobWrites(sliceAddress('history', history, slice), detector.saveHistory(belongs)));
+    if (edition !== manifest.history[slice]) {
+      writes.push(...planBlobWrites(sliceAddress('history', edition, slice), detector.saveHistory(belongs)));
     }
   }
 
@@ -73,10 +74,10 @@ export async function restoreCheckpoint(
   { history, checkpoint }: Manifest,
   detector: Detector,
 ): Promise<void> {
-  if (!history || !checkpoint) return;
-  for (const slice of SLICES) {
+  if (!checkpoint) return;
+  for (const [slice, edition] of history.entries()) {
     const [oldHistory, state] = await Promise.all([
-      readBlob<SavedState>(db, sliceAddress('history', history, slice)),
+      readBlob<SavedState>(db, sliceAddress('history', edition, slice)),
       readBlob<StateSlice>(db, sliceAddress('checkpoints', checkpoint, slice)),
     ]);
     if (oldHistory) detector.restoreHistory(oldHistory);

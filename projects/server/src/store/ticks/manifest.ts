@@ -21,7 +21,8 @@ export interface Manifest {
   latest: SkyEdition | null;
   firstDataAt: number | null;
   lastDataAt: number | null;
-  history: Edition | null;
+  /** One edition for each slice. */
+  history: Edition[];
   checkpoint: PointsEdition | null;
   /** The ticks since the checkpoint, oldest first. */
   ticks: PointsEdition[];
@@ -32,7 +33,7 @@ export const EMPTY_MANIFEST: Manifest = {
   latest: null,
   firstDataAt: null,
   lastDataAt: null,
-  history: null,
+  history: [],
   checkpoint: null,
   ticks: [],
   feedPauses: {},
