@@ -5,6 +5,8 @@ const NEVER = ['**/node_modules/**', '**/dist/**'];
 
 export default defineConfig({
   test: {
+    // Many tests wait for the emulator, and by default two cores would get one worker.
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 60_000,
     env: { METADATA_SERVER_DETECTION: 'none' },

@@ -1,10 +1,10 @@
+import { serve } from '@oddtrack/server/test-utils/serve';
 import { DAY_S } from '@oddtrack/shared';
 import express from 'express';
 import supertest from 'supertest';
 import { expect, test } from 'vitest';
 import { devReceiptChecker } from './receiptChecker';
 import { createFakeStoreRouter } from './router';
-import { serve } from './test-utils/scriptedStore';
 
 const START = 1_800_000_000;
 

@@ -1,16 +1,7 @@
-import { once } from 'node:events';
+import { serve } from '@oddtrack/server/test-utils/serve';
 import { PRODUCT_IDS } from '@oddtrack/shared';
 import express from 'express';
 import { exportPKCS8, generateKeyPair } from 'jose';
-import { onTestFinished } from 'vitest';
-
-/** Serves `app` on a loopback port until the test ends. */
-export async function serve(app) {
-  const server = app.listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  onTestFinished(() => server.close().closeAllConnections());
-  return `http://127.0.0.1:${server.address().port}`;
-}
 
 /** A store's API that gives every GET one reply and every POST an empty one, and notes what it was asked. */
 export async function scriptedStore(reply, { getStatus = 200, postStatus = 204 } = {}) {

@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { get as httpGet } from 'node:http';
+import { json } from 'node:stream/consumers';
 import { gzipSync } from 'node:zlib';
 import express from 'express';
 import pMap from 'p-map';
@@ -125,35 +128,43 @@ it('compresses answers, and lets no HTTP cache keep them', async () => {
 describe('floods', () => {
   /** The window stands still, however slow the machine. */
   async function startWithinOneWindow() {
-    const { http } = await startApi();
+    const { url } = await startApi();
     vi.useFakeTimers({ toFake: ['Date'] });
     onTestFinished(() => void vi.useRealTimers());
-    return (address, install = newInstall()) =>
-      http.get('/sources').set(install.headers).set('x-forwarded-for', address);
+    // Node's own client keeps its connections, and so is several times quicker than supertest.
+    return async (status, address, install = newInstall()) => {
+      const request = httpGet(`${url}/sources`, {
+        headers: { ...install.headers, 'x-forwarded-for': address },
+      });
+      const [response] = await once(request, 'response');
+      expect(response.statusCode).toBe(status);
+      return { headers: response.headers, body: await json(response) };
+    };
   }
   const repeat = (count, send) => pMap(Array(count).keys(), send, { concurrency: 20 });
 
   it('stop one install at 200 requests, spare its neighbours, and end with the window', async () => {
-    const get = await startWithinOneWindow();
+    const expectStatus = await startWithinOneWindow();
     const runaway = newInstall();
-    await repeat(200, () => get('192.0.2.1', runaway).expect(200));
+    await repeat(200, () => expectStatus(200, '192.0.2.1', runaway));
 
-    const { body } = await get('192.0.2.1', runaway).expect(429).expect('retry-after', '10');
+    const { headers, body } = await expectStatus(429, '192.0.2.1', runaway);
+    expect(headers['retry-after']).toBe('10');
     expect(body.error).toEqual({
       code: 'too_many_requests',
       message: expect.stringContaining('200 requests in 10 seconds'),
     });
-    await get('192.0.2.1').expect(200);
-    await get('192.0.2.2', runaway).expect(200);
+    await expectStatus(200, '192.0.2.1');
+    await expectStatus(200, '192.0.2.2', runaway);
 
     vi.advanceTimersByTime(10_000);
-    await get('192.0.2.1', runaway).expect(200);
+    await expectStatus(200, '192.0.2.1', runaway);
   });
 
   it('stop one address at 3,000 requests, whatever ids and earlier addresses it claims', async () => {
-    const get = await startWithinOneWindow();
-    await repeat(3_000, (index) => get(`198.51.100.${index % 256}, 2001:db8::${index}`).expect(200));
-    await get('203.0.113.9, 2001:db8::ffff').expect(429);
-    await get('192.0.2.2').expect(200);
+    const expectStatus = await startWithinOneWindow();
+    await repeat(3_000, (index) => expectStatus(200, `198.51.100.${index % 256}, 2001:db8::${index}`));
+    await expectStatus(429, '203.0.113.9, 2001:db8::ffff');
+    await expectStatus(200, '192.0.2.2');
   });
 });

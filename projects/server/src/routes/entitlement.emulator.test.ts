@@ -8,7 +8,6 @@ import {
   playReceipt,
   playSubscription,
   scriptedStore,
-  serve,
 } from '../../../../dev/store/test-utils/scriptedStore';
 import { proSettingsSchema } from '../pro/proSettings';
 import { appStoreChecker } from '../services/receipts/appStore';
@@ -16,6 +15,7 @@ import { playChecker } from '../services/receipts/play';
 import { storeReceiptChecker } from '../services/receipts/storeReceipts';
 import { newInstall } from '../test-utils/installs';
 import { startProServer } from '../test-utils/proServer';
+import { serve } from '../test-utils/serve';
 
 const FREE = { pro: false, plan: null, expiresAt: null, token: null };
 const isPro = async (phone, receipt?) => (await phone.check({ receipt }).expect(200)).body.pro;

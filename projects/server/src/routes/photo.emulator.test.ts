@@ -1,7 +1,8 @@
 import { DAY_S } from '@oddtrack/shared';
 import express from 'express';
 import { expect, it, vi } from 'vitest';
-import { serve, startApi } from '../test-utils/apiServer';
+import { startApi } from '../test-utils/apiServer';
+import { serve } from '../test-utils/serve';
 import { newFlight, NOW } from '../test-utils/records';
 import { storeFlights } from '../test-utils/storedFlights';
 

@@ -53,7 +53,7 @@ it('reads no more for 500 clients on the feed and radar than for one', async () 
   await pMap(Array(500).keys(), () => Promise.all([crowd.ask('feed'), crowd.ask('radar', centre)]), {
     concurrency: 100,
   });
-  // Three small documents say what is new, and are read again as time passes: twice a second between them.
+  // Two small documents say what is new, and are read again as time passes: under twice a second between them.
   const readsForTime = Math.ceil((2 * (performance.now() - startedMs)) / 1000);
   expect(usage.reads).toBeLessThanOrEqual(readsForOne + readsForTime);
 });

@@ -1,24 +1,16 @@
-import { once } from 'node:events';
 import { ENDPOINTS, errorBodySchema, ERROR_STATUS } from '@oddtrack/shared';
 import supertest from 'supertest';
-import { expect, onTestFinished } from 'vitest';
+import { expect } from 'vitest';
 import { createApi } from '../app';
 import { createEventPlanner } from '../store/events/eventWrites';
 import { emulatorDatabase } from './emulatorDatabase';
 import { newInstall, proHeaders } from './installs';
 import { NOW } from './records';
+import { serve } from './serve';
 import { commitWrites } from './storedEvents';
 
 export const CREDIT = { name: 'Sample Network', url: 'https://network.example/', licence: 'ODbL 1.0' };
 const SIGNING_KEY = 'a signing key for these tests alone';
-
-/** Serves an Express app on loopback until the test ends. */
-export async function serve(app) {
-  const server = app.listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  onTestFinished(() => server.close().closeAllConnections());
-  return `http://127.0.0.1:${server.address().port}`;
-}
 
 /** The API with cold caches and a clock that stands still at `time.nowS`. `host` wraps it as a runtime would. */
 export async function startApi({
@@ -37,12 +29,14 @@ export async function startApi({
     signingKey: SIGNING_KEY,
     ...overrides,
   };
-  const http = supertest(await serve(host(createApi(services))));
+  const url = await serve(host(createApi(services)));
+  const http = supertest(url);
   const planner = createEventPlanner(db, pageEntries);
 
   return {
     db,
     time,
+    url,
     http,
     free: clientOf(http, async () => newInstall().headers),
     pro: clientOf(http, () => proHeaders(SIGNING_KEY, time.nowS)),

@@ -1,7 +1,5 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { SAMPLE_TIME } from '@oddtrack/shared/test-utils/samples';
-import { onTestFinished } from 'vitest';
+import { serve } from './serve';
 import { snapshotAt } from './traffic';
 
 /**
@@ -16,14 +14,12 @@ export async function startFeedServer(traffic) {
   };
   const answers = {};
   const requests = [];
-  const server = createServer(({ url, headers }, response) => {
+  const origin = await serve(({ url, headers }, response) => {
     const path = url.slice(1);
     requests.push({ path, headers, elapsedS: clock.timeS - SAMPLE_TIME });
     if (answers[path]) answers[path](response);
     else response.end(JSON.stringify(snapshotAt(traffic, clock.timeS)));
-  }).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  onTestFinished(() => server.close().closeAllConnections());
+  });
 
   return {
     clock,
@@ -32,7 +28,7 @@ export async function startFeedServer(traffic) {
     callTimes: (path) => requests.filter((request) => request.path === path).map(({ elapsedS }) => elapsedS),
     feed: (id, paths = [id]) => ({
       id,
-      urls: paths.map((path) => `http://127.0.0.1:${server.address().port}/${path}`),
+      urls: paths.map((path) => `${origin}/${path}`),
       credit: { name: id },
     }),
   };

@@ -5,11 +5,11 @@ import express from 'express';
 import supertest from 'supertest';
 import { devReceiptChecker } from '../../../../dev/store/receiptChecker';
 import { createFakeStoreRouter } from '../../../../dev/store/router';
-import { serve } from '../../../../dev/store/test-utils/scriptedStore';
 import { sendAlert } from '../alerts/sendAlert';
 import { createApi } from '../app';
 import { emulatorDatabase } from './emulatorDatabase';
 import { newInstall } from './installs';
+import { serve } from './serve';
 
 export const MILITARY = {
   flight: sampleFlight({ aircraft: { ...sampleFlight().aircraft, category: 'military' } }),
