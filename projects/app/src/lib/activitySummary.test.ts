@@ -1,4 +1,4 @@
-import { againstUsual, eventGroups, unlistedCount } from './activitySummary';
+import { againstUsual, eventGroups, refreshEveryS, unlistedCount } from './activitySummary';
 import { airportClock } from './airportClock';
 
 it.each([
@@ -22,6 +22,13 @@ it('lists an event once, though it is in both the episode and the last hour', ()
     { title: 'episode.all', data: [earlier] },
   ]);
   expect(eventGroups({ events: [], episode: null })).toEqual([]);
+});
+
+it('refreshes every 30 s, but every 5 min for an episode that is long over', () => {
+  const endingAt = (windowEnd) => ({ hours: [{ startsAt: 7_200 }], episode: { event: { windowEnd } } });
+  expect(
+    [undefined, { hours: [], episode: null }, endingAt(3_600), endingAt(3_599)].map(refreshEveryS),
+  ).toEqual([30, 30, 30, 300]);
 });
 
 it('counts the events of an episode that the reply left out', () => {

@@ -1,4 +1,11 @@
-import { exceedsSwing, type AirportActivity, type FlightEvent } from '@oddtrack/shared';
+import {
+  exceedsSwing,
+  HOUR_S,
+  MINUTE_S,
+  TICK_S,
+  type AirportActivity,
+  type FlightEvent,
+} from '@oddtrack/shared';
 
 type Counts = AirportActivity['lastHour'];
 
@@ -25,6 +32,13 @@ export function eventGroups({ events, episode }: AirportActivity): EventGroup[] 
     { title: rest.length < ofEpisode.length ? 'episode.earlier' : 'episode.all', data: rest },
   ];
   return groups.filter(({ data }) => data.length > 0);
+}
+
+/** A lap of a hold takes minutes, and each reply carries many tracks. Those of an episode that is over never change. */
+export function refreshEveryS(activity?: AirportActivity): number {
+  const thisHourS = activity?.hours.at(-1)?.startsAt ?? 0;
+  const isOver = activity?.episode && activity.episode.event.windowEnd < thisHourS - HOUR_S;
+  return isOver ? 5 * MINUTE_S : 3 * TICK_S;
 }
 
 export function totalOf({ holds, goArounds }: Counts): number {

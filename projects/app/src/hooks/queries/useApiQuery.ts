@@ -11,18 +11,24 @@ export function pollIntervalMs(error: Error | null, everyS?: number): number | f
   return everyS !== undefined && everyS * 1000;
 }
 
+interface QueryOptions<N extends EndpointName> {
+  pollEveryS?: number | ((data?: ResponseOf<N>) => number);
+  staleTime?: number;
+}
+
 /** Asks an endpoint while the screen is in view, and again when the tier changes. A null input waits. */
 export function useApiQuery<N extends EndpointName>(
   name: N,
   input: RequestOf<N> | null,
-  { pollEveryS, ...options }: { pollEveryS?: number; staleTime?: number } = {},
+  { pollEveryS, ...options }: QueryOptions<N> = {},
 ): UseQueryResult<ResponseOf<N>> {
   const { api } = useServices();
   return useQuery({
     queryKey: [name, useTier(), input],
     queryFn: input === null ? skipToken : () => api(name, input),
     subscribed: useIsFocused(),
-    refetchInterval: ({ state }) => pollIntervalMs(state.error, pollEveryS),
+    refetchInterval: ({ state }) =>
+      pollIntervalMs(state.error, typeof pollEveryS === 'function' ? pollEveryS(state.data) : pollEveryS),
     ...options,
   });
 }
