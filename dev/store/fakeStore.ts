@@ -7,7 +7,7 @@ type Outcome = (typeof OUTCOMES)[number];
 
 export interface FakeStoreOptions {
   /** Epoch seconds on the dev clock. */
-  nowS: () => number | Promise<number>;
+  nowS: () => number;
 }
 
 export type FakeStore = ReturnType<typeof createFakeStore>;
@@ -17,10 +17,10 @@ export function createFakeStore(options: FakeStoreOptions) {
   const ledger = createLedger();
   const signer = once(createSigner);
   const nextOutcomes = new Map<string | undefined, Outcome>();
-  const nowS = async () => Math.floor(await options.nowS());
+  const nowS = () => Math.floor(options.nowS());
 
   const signed = async (describe: typeof transactionOf | typeof renewalOf, sale: Sale) =>
-    (await signer()).sign(describe(sale, await nowS()));
+    (await signer()).sign(describe(sale, nowS()));
   const receiptOf = async (sale: Sale): Promise<Receipt> => ({
     store: 'app_store',
     signedTransaction: await signed(transactionOf, sale),
@@ -40,7 +40,7 @@ export function createFakeStore(options: FakeStoreOptions) {
       nextOutcomes.delete(setFor);
       if (outcome === 'cancel') return { outcome: 'cancelled' };
       if (outcome === 'fail') return { outcome: 'failed' };
-      return { outcome: 'purchased', receipt: await receiptOf(ledger.sell(account, plan, await nowS())) };
+      return { outcome: 'purchased', receipt: await receiptOf(ledger.sell(account, plan, nowS())) };
     },
 
     async restore(account: string) {
@@ -48,8 +48,8 @@ export function createFakeStore(options: FakeStoreOptions) {
       return sale ? receiptOf(sale) : null;
     },
 
-    expire: async (account?: string) => ledger.end(account, 'expired', await nowS()),
-    refund: async (account?: string) => ledger.end(account, 'revoked', await nowS()),
+    expire: (account?: string) => ledger.end(account, 'expired', nowS()),
+    refund: (account?: string) => ledger.end(account, 'revoked', nowS()),
 
     /** The reply of the App Store Server API's "Get All Subscription Statuses". */
     async statuses(originalTransactionId: string) {

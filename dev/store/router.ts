@@ -28,8 +28,8 @@ export function createFakeStoreRouter(options: FakeStoreOptions): express.Router
   });
   post('/purchase', purchaseSchema, ({ account, plan }) => store.purchase(account, plan));
   post('/restore', accountSchema, async ({ account }) => ({ receipt: await store.restore(account) }));
-  post('/expire', controlSchema, async ({ account }) => ({ ended: await store.expire(account) }));
-  post('/refund', controlSchema, async ({ account }) => ({ ended: await store.refund(account) }));
+  post('/expire', controlSchema, ({ account }) => ({ ended: store.expire(account) }));
+  post('/refund', controlSchema, ({ account }) => ({ ended: store.refund(account) }));
   post('/next-outcome', nextOutcomeSchema, ({ account, outcome }) => {
     store.setNextOutcome(account, outcome);
     return { outcome };

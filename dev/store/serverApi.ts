@@ -18,7 +18,7 @@ export function createServerApi(store: FakeStore, { nowS }: FakeStoreOptions): R
     jwtVerify(authorization.replace('Bearer ', ''), (await apiKeys()).publicKey, {
       issuer: ISSUER_ID,
       audience: 'appstoreconnect-v1',
-      currentDate: new Date((await nowS()) * 1000),
+      currentDate: new Date(nowS() * 1000),
     }).then(
       ({ payload, protectedHeader }) => payload.bid === DEV_BUNDLE_ID && protectedHeader.kid === KEY_ID,
       () => false,
