@@ -95,7 +95,7 @@ test(
   },
 );
 
-test('a cancelled or failed purchase says so and grants nothing, and Close goes back', async ({
+test('a cancelled purchase goes back, a failed one says so, and neither grants Pro', async ({
   page,
   controls,
   account,
@@ -103,8 +103,9 @@ test('a cancelled or failed purchase says so and grants nothing, and Close goes 
   await openPaywall(page);
   await controls.setNextPurchase('cancel', account);
   await subscribe(page);
-  await expect(page.getByRole('alert')).toContainText('cancelled');
+  await expect(page.getByTestId('paywall')).toBeHidden();
 
+  await button(page, 'Upgrade').click();
   await controls.setNextPurchase('fail', account);
   await subscribe(page);
   await expect(page.getByRole('alert')).toContainText('could not finish');

@@ -31,7 +31,7 @@ export function ProOfferScreen() {
           </Text>
         </View>
         <Benefits />
-        <Checkout onPro={close} />
+        <Checkout onDone={close} />
       </ScrollView>
       <IconButton
         icon={X}

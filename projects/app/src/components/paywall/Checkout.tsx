@@ -13,11 +13,11 @@ import { OutcomeBanner } from './OutcomeBanner';
 import { PlanChoice } from './PlanChoice';
 
 /** The plans, the way to buy or restore one, and what came of it. */
-export function Checkout({ onPro }: { onPro: () => void }) {
+export function Checkout({ onDone }: { onDone: () => void }) {
   const { t } = useTranslation(['paywall', 'common']);
   const hasPro = useTier() === 'pro';
   const plans = usePlans();
-  const checkout = useCheckout(onPro);
+  const checkout = useCheckout(onDone);
   const [plan, setPlan] = useState<Plan>('monthly');
   const price = plans.data?.find((offer) => offer.plan === plan)?.price;
   const outcome = price === null ? 'unavailable' : checkout.outcome;
@@ -27,7 +27,7 @@ export function Checkout({ onPro }: { onPro: () => void }) {
     return (
       <View style={styles.checkout}>
         <OutcomeBanner outcome="purchased" />
-        <Button label={t('continue')} onPress={onPro} />
+        <Button label={t('continue')} onPress={onDone} />
       </View>
     );
   }

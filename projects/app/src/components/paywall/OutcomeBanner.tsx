@@ -7,6 +7,7 @@ import { Banner } from '../ui/Banner';
 
 export function OutcomeBanner({ outcome }: { outcome: BillingOutcome }) {
   const { t } = useTranslation('paywall');
+  if (outcome === 'cancelled') return null;
   const message = t(`outcome.${outcome}`);
   if (grantsPro(outcome)) return <Banner icon={CircleCheck} tone="live" message={message} />;
   return (

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { washOf, type Tone } from '../../theme/colors';
 import { GUTTER, RADIUS } from '../../theme/metrics';
 import { useColors } from '../../theme/useTheme';
@@ -16,11 +17,12 @@ interface Props {
 export function Banner({ icon: Icon, message, tone = 'warning', pinned = false }: Props) {
   const colors = useColors();
   const color = colors[tone];
+  // A live region would be silent on iOS.
+  useEffect(() => void AccessibilityInfo.announceForAccessibility(message), [message]);
   return (
     <View
       accessible
       role="alert"
-      aria-live="polite"
       style={[styles.banner, { backgroundColor: washOf(colors, tone) }, pinned && styles.pinned]}
     >
       <Icon size={16} color={color} />

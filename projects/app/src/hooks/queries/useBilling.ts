@@ -15,7 +15,7 @@ export function usePlans() {
 }
 
 /** Buys a plan or restores one. It never waits for a connection: a store sheet must not open by surprise later. */
-export function useCheckout(onPro?: () => void) {
+export function useCheckout(onDone?: () => void) {
   const { billing } = useServices();
   const hasPro = useTier() === 'pro';
   const hasUnsentReceipt = useStored((state) => state.entitlement.unsentReceipt !== null);
@@ -28,9 +28,8 @@ export function useCheckout(onPro?: () => void) {
   useFocusEffect(useCallback(() => reset, [reset]));
 
   function onSuccess(outcome: BillingOutcome) {
-    if (!grantsPro(outcome)) return;
-    void notificationAsync(NotificationFeedbackType.Success);
-    onPro?.();
+    if (grantsPro(outcome)) void notificationAsync(NotificationFeedbackType.Success);
+    if (grantsPro(outcome) || outcome === 'cancelled') onDone?.();
   }
 
   return {

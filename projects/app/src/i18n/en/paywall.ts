@@ -20,7 +20,6 @@ export const paywall = {
   outcome: {
     purchased: 'Welcome to Pro.',
     restored: 'Pro is restored on this phone.',
-    cancelled: 'The purchase was cancelled, and nothing was charged.',
     failed: 'The store could not finish that. Please try again.',
     nothing_to_restore: 'This store account has no active subscription.',
     unconfirmed:
