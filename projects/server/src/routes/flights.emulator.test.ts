@@ -77,3 +77,22 @@ describe('radar', () => {
     expect(await free.ask('radar', centre)).toMatchObject({ blips: [], freshness: { stale: true } });
   });
 });
+
+it('serves a flight as lost after 10 minutes without a position, once ingest is down', async () => {
+  const { db, time, free } = await startApi();
+  const flight = newFlight(NOW, { status: 'airborne' });
+  await storeFlights(db, [flight]);
+  await storeTick(db, NOW);
+  async function statusesAt(nowS) {
+    time.nowS = nowS;
+    const detail = await free.ask('flight', { flightId: flight.id });
+    const found = await free.ask('find', { query: flight.callsign, dayStart: NOW - 60, dayEnd: NOW + 60 });
+    return [detail.flight, ...found.flights].map(({ status }) => status);
+  }
+  expect(await statusesAt(NOW + 599)).toEqual(['airborne', 'airborne']);
+  expect(await statusesAt(NOW + 600)).toEqual(['lost', 'lost']);
+
+  // Under jamming, a running detector follows a flight that gives it no point to store.
+  await storeTick(db, NOW + 700);
+  expect(await statusesAt(NOW + 700)).toEqual(['airborne', 'airborne']);
+});
