@@ -19,7 +19,7 @@ const hold = sampleEvent('hold');
 const squawk = sampleEvent('squawk', {
   confirmedAt: SAMPLE_TIME + 900,
   flight: sampleFlight({ status: 'airborne', destination: null }),
-  otherRuleIds: ['turn_back'],
+  otherRuleIds: ['turn_back', 'squawk'],
 });
 
 it('shows each part of a card, in the units chosen', async () => {
@@ -36,7 +36,7 @@ it('shows each part of a card, in the units chosen', async () => {
       'United Kingdom · British Airways · Boeing 787-9',
       'BAW123 · G-ZBKF',
       'From LHR',
-      'Also: Turn-back',
+      'Also: Turn-back, Another emergency squawk',
     ].join(''),
   );
   expect(landed).toHaveTextContent(/^Military57 min agoFlew at 18,288 m.*Landed at Shannon 41 min later$/);

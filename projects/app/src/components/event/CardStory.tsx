@@ -20,7 +20,12 @@ export function CardStory({ event, reason }: { event: FlightEvent; reason?: High
   const wording = useWording();
   const withDelay = useFromClock((nowS) => delayFitsAge(event, nowS));
   const outcome = outcomeLine(event, withDelay, wording);
-  const rules = event.otherRuleIds.map(wording.ruleName).join(', ');
+  const rules = event.otherRuleIds
+    .map((ruleId) => {
+      const name = wording.ruleName(ruleId);
+      return ruleId === event.ruleId ? t('card.another', { rule: name.toLowerCase() }) : name;
+    })
+    .join(', ');
   if (!reason && outcome === null && rules === '') return null;
 
   return (

@@ -2,7 +2,11 @@ export const feed = {
   title: 'Oddtrack',
   view: { label: 'Feed view', latest: 'Latest', highlights: 'Highlights' },
   refresh: 'Refresh',
-  card: { also: 'Also: {{rules}}', airportActivity: '{{icao}} · Airport activity' },
+  card: {
+    also: 'Also: {{rules}}',
+    another: 'Another {{rule}}',
+    airportActivity: '{{icao}} · Airport activity',
+  },
   leftOff: 'You left off here',
   noMatch: {
     title: 'Nothing matches these filters',

@@ -37,7 +37,7 @@ export function withWords(event: UnwordedEvent): FlightEvent {
 export function eventOf(leg: Leg, finding: Finding): FlightEvent {
   const { ruleId, pin } = finding;
   const others = leg.findings.filter(
-    (other) => other.ruleId !== ruleId && other.state === 'confirmed' && other.routineReason === null,
+    (other) => other !== finding && other.state === 'confirmed' && other.routineReason === null,
   );
   // The cast restores the tie between `ruleId` and `facts`.
   return withWords({

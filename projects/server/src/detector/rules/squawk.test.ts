@@ -53,9 +53,10 @@ describe('squawk', () => {
     ]);
   });
 
-  it('gives each code its own event', () => {
+  it('gives each code its own event, which names the other', () => {
     const events = confirmedOf('squawk', cruising().fly(30, code('7700')).fly(30, code('7600')));
     expect(events.map(({ facts }) => facts.code)).toEqual(['7700', '7600']);
+    expect(events.map(({ otherRuleIds }) => otherRuleIds)).toEqual([['squawk'], ['squawk']]);
   });
 
   it('places a report without a position at the last known one', () => {
