@@ -54,6 +54,7 @@ test.describe('on a small phone', () => {
 test('check 5: a live track gains points, and the map and scrubber stay put', async ({ page, api }) => {
   await openEvent(page, await findEvent(api, 'on_station', ({ flight }) => flight.status === 'airborne'));
   await choose(page, 'Whole flight');
+  await page.getByTestId('sheet-handle').evaluate((handle) => handle.scrollIntoView());
   await dragScrubber(page, 0.5, 0.3);
   const pointCount = async () =>
     Number((await page.getByTestId('track-points').textContent()).replace(/\D/g, ''));

@@ -18,6 +18,11 @@ body {
   overflow-anchor: none;
 }
 
+/* The sheet's host only hides its overflow, so revealing a control would scroll the sheet over the map for good. */
+[data-testid='flight-detail'] > :has([data-testid='sheet-handle']) {
+  overflow: clip !important;
+}
+
 .system-layer {
   position: absolute;
   z-index: 10000;
