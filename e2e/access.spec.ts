@@ -58,3 +58,17 @@ test('a wide window shows the app in a column as wide as a phone', async ({ page
     .poll(() => boxOf(page.getByTestId('scrubber').locator('svg')))
     .toMatchObject({ x: 640, width: 380 });
 });
+
+test('a change of scheme reaches the whole screen, even in the middle of a render', async ({
+  page,
+  context,
+  allowConsoleError,
+}) => {
+  allowConsoleError(/ERR_INTERNET_DISCONNECTED/);
+  await openFeed(page);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await context.setOffline(true);
+
+  await expect(cards(page).first()).toHaveCSS('background-color', 'rgb(18, 23, 34)');
+  await expect(page.getByRole('heading', { name: 'Oddtrack' })).toHaveCSS('color', 'rgb(241, 244, 250)');
+});

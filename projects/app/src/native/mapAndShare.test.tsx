@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, PixelRatio, Platform, Share, useColorScheme } from 'react-native';
+import { Appearance, AppState, PixelRatio, Platform, Share } from 'react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
 import { replayedAircraft } from '../components/flight/replayedAircraft';
 import { trackLines } from '../components/map/trackLines';
@@ -11,6 +11,14 @@ import { NativeMap } from './NativeMap';
 import { nativeShare } from './nativeShare';
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
+jest.mock('react-native/Libraries/Utilities/Appearance', () => {
+  const listeners = [];
+  return {
+    getColorScheme: () => 'light',
+    addChangeListener: (listener) => listeners.push(listener),
+    setColorScheme: (colorScheme) => listeners.forEach((listener) => listener({ colorScheme })),
+  };
+});
 
 const FRAME = { centre: { lat: 51, lon: -1 }, latSpanDeg: 2, lonSpanDeg: 3 };
 const TRACK = straightTrack({ courseDeg: 180 }).filter(({ t }) => t <= 100 || t >= 400);
@@ -129,7 +137,7 @@ describe('NativeMap', () => {
       [true, 'dark'],
     ].map(([isFocused, scheme]) => {
       useIsFocused.mockReturnValue(isFocused);
-      useColorScheme.mockReturnValue(scheme);
+      act(() => Appearance.setColorScheme(scheme));
       screen.rerender(mapOf());
       return screen.UNSAFE_getByType(MapView).instance;
     });

@@ -1,8 +1,23 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet } from 'react-native';
 import { PALETTES, type Palette } from './colors';
 
+let systemScheme = Appearance.getColorScheme();
+const listeners = new Set<() => void>();
+
+// With `useColorScheme`, each component asks the system for itself, and a change can reach only some of them.
+Appearance.addChangeListener(({ colorScheme }) => {
+  systemScheme = colorScheme;
+  for (const listener of listeners) listener();
+});
+
+function watchScheme(listener: () => void) {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
 export function useScheme(): keyof typeof PALETTES {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  return useSyncExternalStore(watchScheme, () => (systemScheme === 'dark' ? 'dark' : 'light'));
 }
 
 export function useColors(): Palette {
