@@ -1,4 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
+import { cards, openFeed } from './support/feed';
 import { boxOf, findEvent, openEvent } from './support/flightDetail';
 import { expect, test } from './support/test';
 
