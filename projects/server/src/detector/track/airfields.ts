@@ -7,6 +7,8 @@ export const ABOVE_ALL_AIRFIELDS_FT = 17_000;
 
 /** Low aircraft ask at every sample, so the spatial index is asked only once for each cell of this size. */
 const CELL_DEG = 0.25;
+/** Stray positions would in time fill in the whole globe, which has a million cells. */
+const MAX_CACHED_CELLS = 50_000;
 /** Half a cell's diagonal, and a long final approach. */
 const CELL_REACH_KM = 42;
 /** Aprons lie up to this far from the nearest runway. */
@@ -38,6 +40,7 @@ export function airfieldsAround({ lat, lon }: LatLon): Airfield[] {
     const near = airportsNear({ lat: row * CELL_DEG, lon: column * CELL_DEG }, CELL_REACH_KM);
     airfields =
       near.length === 0 ? NO_AIRFIELDS : near.map((airport) => ({ airport, runways: runwayEndsOf(airport) }));
+    if (cells.size >= MAX_CACHED_CELLS) cells.clear();
     cells.set(key, airfields);
   }
   return airfields;
