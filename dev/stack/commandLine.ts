@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { readSettings, readSourceSettings } from '@oddtrack/server/settings';
+import { webAddress } from '@oddtrack/shared';
 import { z } from 'zod';
 import { DEV_USER_AGENT } from '../server/settings';
 import type { StackOptions } from './startStack';
@@ -20,7 +21,7 @@ FEED_URL, in the environment or in dev/.env, polls a real feed. See docs/develop
 function realSourcesOf(env: NodeJS.ProcessEnv): StackOptions['realSources'] {
   if (env.FEEDS) return readSourceSettings(env);
   if (!env.FEED_URL) return undefined;
-  const { FEED_URL } = readSettings(z.object({ FEED_URL: z.url({ protocol: /^https?$/ }) }), env);
+  const { FEED_URL } = readSettings(z.object({ FEED_URL: webAddress }), env);
   const feeds = [{ id: 'feed', urls: [FEED_URL], credit: { name: new URL(FEED_URL).hostname } }];
   return env.CONTACT || env.PHOTO_SITE_URL
     ? readSourceSettings({ ...env, FEEDS: JSON.stringify(feeds) })

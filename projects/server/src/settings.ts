@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import { feedSettingsSchema } from './services/feedSettings';
 import type { ServerServices } from './services/types';
+import { webAddress } from '@oddtrack/shared';
 
 type Environment = Record<string, string | undefined>;
-
-const webAddress = z.url({ protocol: /^https?$/ });
 
 const jsonText = z.string().transform((text, context): unknown => {
   try {

@@ -1,4 +1,4 @@
-import { MINUTE_S, type FlightEvent } from '@oddtrack/shared';
+import { LOST_AFTER_S, type FlightEvent } from '@oddtrack/shared';
 import { useMemo } from 'react';
 import { listingTime } from '../lib/cardStory';
 import { useFeedPages } from './queries/useFeedPages';
@@ -8,7 +8,7 @@ import { useSavedFeed } from './useSavedFeed';
 import { useWindowStartS } from './useTier';
 
 /** After this long without news, a flight may well have landed. */
-const LIVE_FOR_MS = 10 * MINUTE_S * 1000;
+const LIVE_FOR_MS = LOST_AFTER_S * 1000;
 
 /** The newest-first feed, or its saved first page until the server answers. */
 export function useFeed(filters: FilterInForce, atTop: boolean) {

@@ -2,9 +2,10 @@ import { findingsDueAt } from './events/ledger';
 import { landingDueAt } from './legs/arrival';
 import { MAX_UNSEEN_TAKE_OFF_S } from './legs/departure';
 import type { Leg, Pin } from './legs/leg';
-import { LOST_AFTER_S, resumableUntil } from './legs/resume';
+import { resumableUntil } from './legs/resume';
 import type { Profile } from './profile';
 import type { Cleaner } from './track/cleaner';
+import { LOST_AFTER_S } from '@oddtrack/shared';
 
 /** Everything that the detector holds about one address. */
 export interface Target {

@@ -1,10 +1,10 @@
-import { MINUTE_S } from '@oddtrack/shared';
+import { LOST_AFTER_S, MINUTE_S } from '@oddtrack/shared';
 import { couldHaveHeard, noteSource, type Coverage } from './coverage';
 import { landingDueAt, landingOfLost } from './legs/arrival';
 import { beginDeparture } from './legs/departure';
 import { pinOf, startLeg, type Leg } from './legs/leg';
 import type { LegKeeper } from './legs/legKeeper';
-import { hasFlownOn, LOST_AFTER_S, resumableUntil } from './legs/resume';
+import { hasFlownOn, resumableUntil } from './legs/resume';
 import { findingsDueAt } from './events/ledger';
 import { isVehicleOrBeacon, profileOf, updatedProfile } from './profile';
 import type { Report } from './report';

@@ -43,8 +43,6 @@ export function numberWithin(value: unknown, min: number, max: number): number |
   return typeof value === 'number' && value >= min && value <= max ? value : null;
 }
 
-export const toTenths = (timeS: number) => Math.round(timeS * 10) / 10;
-
 export const readTimeS = (value: unknown) => numberWithin(value, YEAR_2000_S, YEAR_2100_S);
 export const readLat = (value: unknown) => numberWithin(value, -90, 90);
 export const readLon = (value: unknown) => numberWithin(value, -180, 180);

@@ -22,8 +22,8 @@ import {
   readTypeCode,
   readVsFpm,
   rowsSchema,
-  toTenths,
 } from './fields';
+import { toTenths } from '../detector/track/units';
 
 /** Satellite fixes, the longest lived, are served for a little over half an hour. */
 const MAX_AGE_S = HOUR_S;

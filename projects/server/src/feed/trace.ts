@@ -16,9 +16,9 @@ import {
   readTypeCode,
   readVsFpm,
   rowsSchema,
-  toTenths,
 } from './fields';
 import { carryDetailsForward, readDetails } from './traceDetails';
+import { toTenths } from '../detector/track/units';
 
 const COLUMN = {
   offsetS: 0,

@@ -1,5 +1,4 @@
-import type { Flight } from '@oddtrack/shared';
-import { LOST_AFTER_S } from '../detector/legs/resume';
+import { LOST_AFTER_S, type Flight } from '@oddtrack/shared';
 import { freshnessOf } from '../lib/freshness';
 import type { Readers } from '../store/readers';
 

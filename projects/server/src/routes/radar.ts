@@ -1,4 +1,4 @@
-import { KM_PER_DEG, KM_PER_NM, MINUTE_S, RADAR_RANGE_NM } from '@oddtrack/shared';
+import { LOST_AFTER_S, KM_PER_DEG, KM_PER_NM, RADAR_RANGE_NM } from '@oddtrack/shared';
 import { freshnessOf } from '../lib/freshness';
 import { creditsOf } from '../services/credits';
 import { createSkyReader } from '../store/flights/sky';
@@ -7,8 +7,6 @@ import { route, type RouteFactory } from './route';
 /** Rounding to 0.1° moves the centre by up to half of that, north and east at once. */
 const ROUNDING_KM = 0.05 * Math.SQRT2 * KM_PER_DEG;
 const REACH_KM = RADAR_RANGE_NM * KM_PER_NM + ROUNDING_KM;
-/** While ingest is down the stored sky stands still. An aircraft unheard for this long is lost. */
-const MAX_BLIP_AGE_S = 10 * MINUTE_S;
 
 export const radarRoute: RouteFactory = (services, readers) => {
   const readSky = createSkyReader(services.db);
@@ -16,7 +14,8 @@ export const radarRoute: RouteFactory = (services, readers) => {
     const manifest = await readers.manifest(nowS);
     const blips = await readSky(manifest, centre, REACH_KM);
     return {
-      blips: blips.filter(({ t }) => nowS - t <= MAX_BLIP_AGE_S),
+      // While ingest is down the stored sky stands still.
+      blips: blips.filter(({ t }) => nowS - t <= LOST_AFTER_S),
       freshness: freshnessOf(manifest, nowS),
       sources: creditsOf(services.feeds),
     };

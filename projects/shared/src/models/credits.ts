@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const webAddress = z.url({ protocol: /^https?$/ });
+export const webAddress = z.url({ protocol: /^https?$/ });
 
 export const sourceCreditSchema = z.object({
   name: z.string().min(1),

@@ -3,6 +3,7 @@ import { FACT_SCHEMAS, type Facts } from './facts';
 import { flightSchema } from './flight';
 import { CONTINENTS, epochSeconds, latitude, longitude, recordId } from './primitives';
 import { FAMILIES, RULE_IDS, type RuleId } from './rules';
+import { MINUTE_S } from '../lib/time';
 
 const routineReasonSchema = z.enum([
   'light_aircraft',
@@ -66,3 +67,6 @@ export const eventSchema = z.discriminatedUnion(
   'ruleId',
   RULE_IDS.map(eventSchemaOf) as [EventSchema, ...EventSchema[]],
 ) as z.ZodType<FlightEvent>;
+
+/** A provisional event that is still unconfirmed after this long is withdrawn. */
+export const WITHDRAW_AFTER_S = 15 * MINUTE_S;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { aircraftSchema } from './aircraft';
 import { airportLabelSchema } from './airport';
 import { epochSeconds, recordId } from './primitives';
+import { MINUTE_S } from '../lib/time';
 
 /** One leg: from take-off or first sight to landing or silence. */
 export const flightSchema = z.object({
@@ -26,3 +27,6 @@ export const flightSchema = z.object({
   sourceIds: z.array(z.string()),
 });
 export type Flight = z.infer<typeof flightSchema>;
+
+/** A flight without a position for this long is lost. */
+export const LOST_AFTER_S = 10 * MINUTE_S;

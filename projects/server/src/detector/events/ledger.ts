@@ -1,11 +1,10 @@
-import { MINUTE_S } from '@oddtrack/shared';
+import { WITHDRAW_AFTER_S, MINUTE_S } from '@oddtrack/shared';
 import type { History } from '../history/history';
 import type { Leg } from '../legs/leg';
 import type { Finding, FlightRuleId, Match } from './finding';
 import type { Outbox } from './outbox';
 import { routineReasonOf } from './routine';
 
-const WITHDRAW_AFTER_S = 15 * MINUTE_S;
 /** Facts that merely grow are published at this pace, and more slowly where few people look. */
 const GROWTH_EVERY_S = MINUTE_S;
 const ROUTINE_GROWTH_EVERY_S = 5 * MINUTE_S;

@@ -5,7 +5,6 @@ import { MAX_SPEED_KT } from '../track/positions';
 import { knotsOver } from '../track/units';
 import type { Leg, LiveTrack, Vanishing } from './leg';
 
-export const LOST_AFTER_S = 10 * MINUTE_S;
 /** The longest ocean crossing. */
 const MAX_SILENCE_S = 14 * HOUR_S;
 /** A light aircraft down low has landed long before that, and there are too many of them to keep. */
